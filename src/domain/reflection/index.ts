@@ -1,0 +1,4 @@
+export * from './barrier';
+export * from './getLessonStatistics';
+export * from './getTimeComparison';
+export * from './rating';
