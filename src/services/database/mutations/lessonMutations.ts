@@ -1,0 +1,72 @@
+import type { Database } from '../Database';
+import type { SqlExecutor } from '../SqlConnection';
+import { createId } from '../createId';
+import { getLessonDocument } from '../queries/findLessonDocument';
+import { deleteLessonRow, saveLessons } from '../repositories/lessonRepository';
+import { updatePlan } from './updatePlan';
+import {
+  type Lesson,
+  type LessonDetails,
+  lessonDetailsSchema,
+  lessonSchema,
+  type ReflectionSummary,
+  type SegmentContent,
+} from '@/domain/lesson';
+
+async function insertLesson(
+  sql: SqlExecutor,
+  details: LessonDetails,
+  segments: readonly SegmentContent[],
+): Promise<string> {
+  const nowMs = Date.now();
+  const lesson: Lesson = {
+    ...lessonDetailsSchema.parse(details),
+    id: createId(),
+    status: 'draft',
+    strengthsSummary: '',
+    actionStep: '',
+    createdAt: nowMs,
+    updatedAt: nowMs,
+  };
+  await saveLessons(sql, [lesson]);
+  await updatePlan(sql, lesson.id, () =>
+    segments.map((segment) => ({ ...segment, id: createId() })),
+  );
+  return lesson.id;
+}
+
+/** Returns the new lesson's id. */
+export function createLesson(
+  database: Database,
+  { details, segments }: { details: LessonDetails; segments: readonly SegmentContent[] },
+): Promise<string> {
+  return database.runTransaction((sql) => insertLesson(sql, details, segments));
+}
+
+/** Copies the plan of `sourceLessonId`, without its run or reflection. Returns the copy's id. */
+export function copyLesson(
+  database: Database,
+  { sourceLessonId, details }: { sourceLessonId: string; details: LessonDetails },
+): Promise<string> {
+  return database.runTransaction(async (sql) => {
+    const { segments } = await getLessonDocument(sql, sourceLessonId);
+    return insertLesson(sql, details, segments);
+  });
+}
+
+export function updateLesson(
+  database: Database,
+  { lessonId, changes }: { lessonId: string; changes: Partial<LessonDetails & ReflectionSummary> },
+): Promise<void> {
+  return database.runTransaction(async (sql) => {
+    const { lesson } = await getLessonDocument(sql, lessonId);
+    await saveLessons(sql, [lessonSchema.parse({ ...lesson, ...changes, updatedAt: Date.now() })]);
+  });
+}
+
+export function deleteLesson(
+  database: Database,
+  { lessonId }: { lessonId: string },
+): Promise<void> {
+  return database.runTransaction((sql) => deleteLessonRow(sql, lessonId));
+}

@@ -1,0 +1,49 @@
+import type { Database } from '../Database';
+import type { SqlExecutor } from '../SqlConnection';
+import { createId } from '../createId';
+import { clearSkippedFlags } from '../repositories/ratingRepository';
+import { deleteEndedRun, findUnfinishedRun, runTable } from '../repositories/runRepository';
+import { listSegments } from '../repositories/segmentRepository';
+import { getSettings } from '../repositories/settingsRepository';
+import { timingTable } from '../repositories/timingRepository';
+import { runLessonTransaction } from './runLessonTransaction';
+import { createRunState, type LessonRun, toRunRecords } from '@/domain/run';
+
+async function writeRunRecords(sql: SqlExecutor, lessonRun: LessonRun): Promise<void> {
+  const { run, timings } = toRunRecords(lessonRun);
+  await runTable.upsert(sql, [run]);
+  await timingTable.upsert(sql, timings);
+}
+
+/** Rejects if the lesson has no segments, or if any run is unfinished. */
+export function startRun(
+  database: Database,
+  { lessonId, nowMs }: { lessonId: string; nowMs: number },
+): Promise<LessonRun> {
+  return runLessonTransaction(database, lessonId, async (sql) => {
+    const segments = await listSegments(sql, lessonId);
+    const { autoAdvance } = await getSettings(sql);
+    const state = createRunState({ segments, autoAdvance, nowMs });
+    const lessonRun = { runId: createId(), lessonId, state };
+    await writeRunRecords(sql, lessonRun);
+    return lessonRun;
+  });
+}
+
+/**
+ * Stores a new state of the unfinished run. A run that ends replaces the lesson's previous one.
+ * Rejects if `lessonRun` is not the unfinished run.
+ */
+export function saveRun(database: Database, lessonRun: LessonRun): Promise<void> {
+  const { runId, lessonId, state } = lessonRun;
+  return runLessonTransaction(database, lessonId, async (sql) => {
+    if ((await findUnfinishedRun(sql))?.id !== runId) {
+      throw new Error(`runId ${runId} is not the unfinished run`);
+    }
+    if (state.endedAt !== null) {
+      await deleteEndedRun(sql, lessonId);
+      await clearSkippedFlags(sql, lessonId);
+    }
+    await writeRunRecords(sql, lessonRun);
+  });
+}

@@ -1,0 +1,75 @@
+import type { Database } from '../Database';
+import { createId } from '../createId';
+import { runLessonTransaction } from './runLessonTransaction';
+import { type PlanEntry, updatePlan } from './updatePlan';
+import { moveItem } from '@/domain/collections';
+import type { SegmentContent } from '@/domain/lesson';
+
+interface SegmentReference {
+  lessonId: string;
+  segmentId: string;
+}
+
+export interface AddSegmentsInput {
+  lessonId: string;
+  segments: readonly SegmentContent[];
+  /** `replace` first deletes the stored segments, with their timings and ratings. */
+  mode: 'append' | 'replace';
+}
+
+function runPlanTransaction(
+  database: Database,
+  lessonId: string,
+  getEntries: (storedEntries: PlanEntry[]) => PlanEntry[],
+): Promise<void> {
+  return runLessonTransaction(database, lessonId, (sql) => updatePlan(sql, lessonId, getEntries));
+}
+
+export function addSegments(
+  database: Database,
+  { lessonId, segments, mode }: AddSegmentsInput,
+): Promise<void> {
+  const newEntries = segments.map((segment) => ({ ...segment, id: createId() }));
+  return runPlanTransaction(database, lessonId, (entries) =>
+    mode === 'append' ? [...entries, ...newEntries] : newEntries,
+  );
+}
+
+export function updateSegment(
+  database: Database,
+  { lessonId, segmentId, content }: SegmentReference & { content: SegmentContent },
+): Promise<void> {
+  return runPlanTransaction(database, lessonId, (entries) =>
+    entries.map((entry) => (entry.id === segmentId ? { ...content, id: segmentId } : entry)),
+  );
+}
+
+/** Saves `content` to the segment and inserts a copy of it directly after. */
+export function duplicateSegment(
+  database: Database,
+  { lessonId, segmentId, content }: SegmentReference & { content: SegmentContent },
+): Promise<void> {
+  const duplicatedEntries = [segmentId, createId()].map((id) => ({ ...content, id }));
+  return runPlanTransaction(database, lessonId, (entries) =>
+    entries.flatMap((entry) => (entry.id === segmentId ? duplicatedEntries : entry)),
+  );
+}
+
+export function moveSegment(
+  database: Database,
+  { lessonId, segmentId, toIndex }: SegmentReference & { toIndex: number },
+): Promise<void> {
+  return runPlanTransaction(database, lessonId, (entries) => {
+    const fromIndex = entries.findIndex(({ id }) => id === segmentId);
+    return fromIndex === -1 ? entries : moveItem(entries, fromIndex, toIndex);
+  });
+}
+
+export function deleteSegment(
+  database: Database,
+  { lessonId, segmentId }: SegmentReference,
+): Promise<void> {
+  return runPlanTransaction(database, lessonId, (entries) =>
+    entries.filter(({ id }) => id !== segmentId),
+  );
+}

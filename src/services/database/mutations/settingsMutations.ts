@@ -1,0 +1,9 @@
+import type { Database } from '../Database';
+import { getSettings, saveSettings } from '../repositories/settingsRepository';
+import type { Settings } from '@/domain/settings';
+
+export function updateSettings(database: Database, changes: Partial<Settings>): Promise<void> {
+  return database.runTransaction(async (sql) => {
+    await saveSettings(sql, { ...(await getSettings(sql)), ...changes });
+  });
+}

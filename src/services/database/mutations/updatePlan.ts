@@ -1,0 +1,47 @@
+import type { SqlExecutor } from '../SqlConnection';
+import { findUnfinishedRun } from '../repositories/runRepository';
+import {
+  deleteSegmentsExcept,
+  listSegments,
+  segmentTable,
+} from '../repositories/segmentRepository';
+import { type SegmentContent, segmentContentSchema } from '@/domain/lesson';
+import { MAX_SEGMENT_COUNT } from '@/domain/limits';
+
+export type PlanEntry = SegmentContent & { id: string };
+
+function getScheduleKey(entries: readonly PlanEntry[]): string {
+  return entries.map(({ id, plannedMinutes }) => `${id}:${plannedMinutes}`).join();
+}
+
+/**
+ * Replaces the lesson's plan with the result of `getEntries`, in that order. Every change to
+ * segments goes through here, so that the plan's limits and the lock during a run always hold.
+ */
+export async function updatePlan(
+  sql: SqlExecutor,
+  lessonId: string,
+  getEntries: (storedEntries: PlanEntry[]) => PlanEntry[],
+): Promise<void> {
+  const storedEntries = await listSegments(sql, lessonId);
+  const entries = getEntries(storedEntries);
+  if (entries.length > MAX_SEGMENT_COUNT) {
+    throw new RangeError(
+      `A plan must have at most ${MAX_SEGMENT_COUNT} segments, received ${entries.length}`,
+    );
+  }
+  const isLocked = (await findUnfinishedRun(sql))?.lessonId === lessonId;
+  if (isLocked && getScheduleKey(entries) !== getScheduleKey(storedEntries)) {
+    throw new Error(`Segment order and minutes are locked: lessonId ${lessonId} has a live run`);
+  }
+
+  const segments = entries.map((entry, position) => ({
+    ...segmentContentSchema.parse(entry),
+    id: entry.id,
+    lessonId,
+    position,
+  }));
+  const segmentIds = segments.map(({ id }) => id);
+  await deleteSegmentsExcept(sql, lessonId, segmentIds);
+  await segmentTable.upsert(sql, segments);
+}

@@ -1,0 +1,35 @@
+import type { SqlExecutor } from '../SqlConnection';
+import { listBarriers } from '../repositories/barrierRepository';
+import { findLesson } from '../repositories/lessonRepository';
+import { listRatings } from '../repositories/ratingRepository';
+import { findEndedRun } from '../repositories/runRepository';
+import { listSegments } from '../repositories/segmentRepository';
+import { listTimings } from '../repositories/timingRepository';
+import type { LessonDocument } from '@/domain/lesson';
+
+export async function findLessonDocument(
+  sql: SqlExecutor,
+  lessonId: string,
+): Promise<LessonDocument | null> {
+  const lesson = await findLesson(sql, lessonId);
+  if (!lesson) return null;
+  const run = await findEndedRun(sql, lessonId);
+  return {
+    lesson,
+    run,
+    segments: await listSegments(sql, lessonId),
+    timings: run ? await listTimings(sql, run.id) : [],
+    ratings: await listRatings(sql, lessonId),
+    barriers: await listBarriers(sql, lessonId),
+  };
+}
+
+/** Like `findLessonDocument`, and rejects if the lesson does not exist. */
+export async function getLessonDocument(
+  sql: SqlExecutor,
+  lessonId: string,
+): Promise<LessonDocument> {
+  const document = await findLessonDocument(sql, lessonId);
+  if (!document) throw new Error(`No lesson has lessonId ${lessonId}`);
+  return document;
+}

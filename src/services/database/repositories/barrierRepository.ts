@@ -1,0 +1,21 @@
+import type { SqlExecutor } from '../SqlConnection';
+import { Table } from '../Table';
+import type { Barrier } from '@/domain/reflection';
+
+export const barrierTable = new Table<Barrier>('barriers', {
+  id: 'plain',
+  lessonId: 'plain',
+  segmentId: 'plain',
+  description: 'plain',
+  learnersAffected: 'plain',
+  solution: 'plain',
+  checkpointIds: 'json',
+  source: 'plain',
+  findingType: 'plain',
+  findingId: 'plain',
+  createdAt: 'plain',
+});
+
+export function listBarriers(sql: SqlExecutor, lessonId: string): Promise<Barrier[]> {
+  return barrierTable.select(sql, 'WHERE lessonId = ? ORDER BY createdAt, rowid', [lessonId]);
+}

@@ -1,0 +1,72 @@
+import type { SqlExecutor } from '../SqlConnection';
+import { Table } from '../Table';
+import type { Lesson } from '@/domain/lesson';
+import { getNameKey, normalizeSearchText } from '@/domain/text';
+
+/** Derived columns for search and grouping, because SQLite folds case only for ASCII. */
+interface LessonKeys {
+  normalizedTitle: string;
+  classKey: string;
+  subjectKey: string;
+}
+
+const LESSON_COLUMNS = {
+  id: 'plain',
+  title: 'plain',
+  className: 'plain',
+  subject: 'plain',
+  date: 'plain',
+  learningIntentions: 'plain',
+  targetMinutes: 'plain',
+  status: 'plain',
+  strengthsSummary: 'plain',
+  actionStep: 'plain',
+  createdAt: 'plain',
+  updatedAt: 'plain',
+} as const;
+
+/** For reads. `saveLessons` writes, because it also fills the derived columns. */
+export const lessonTable: Pick<Table<Lesson>, 'select'> = new Table<Lesson>(
+  'lessons',
+  LESSON_COLUMNS,
+);
+
+const keyedLessonTable = new Table<Lesson & LessonKeys>('lessons', {
+  ...LESSON_COLUMNS,
+  normalizedTitle: 'plain',
+  classKey: 'plain',
+  subjectKey: 'plain',
+});
+
+export async function findLesson(sql: SqlExecutor, lessonId: string): Promise<Lesson | null> {
+  const [lesson] = await lessonTable.select(sql, 'WHERE id = ?', [lessonId]);
+  return lesson ?? null;
+}
+
+export function saveLessons(sql: SqlExecutor, lessons: readonly Lesson[]): Promise<void> {
+  return keyedLessonTable.upsert(
+    sql,
+    lessons.map((lesson) => ({
+      ...lesson,
+      normalizedTitle: normalizeSearchText(lesson.title),
+      classKey: getNameKey(lesson.className),
+      subjectKey: getNameKey(lesson.subject),
+    })),
+  );
+}
+
+export async function updateLessonStatus(
+  sql: SqlExecutor,
+  { id, status, updatedAt }: Pick<Lesson, 'id' | 'status' | 'updatedAt'>,
+): Promise<void> {
+  await sql.runAsync('UPDATE lessons SET status = ?, updatedAt = ? WHERE id = ?', [
+    status,
+    updatedAt,
+    id,
+  ]);
+}
+
+/** Cascades to the lesson's segments, runs, timings, ratings, barriers and analyses. */
+export async function deleteLessonRow(sql: SqlExecutor, lessonId: string): Promise<void> {
+  await sql.runAsync('DELETE FROM lessons WHERE id = ?', [lessonId]);
+}

@@ -1,0 +1,4 @@
+export interface BackupFileStore {
+  /** Deletes every backup file from the app's cache. */
+  clearCache(): Promise<void>;
+}

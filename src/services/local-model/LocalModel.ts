@@ -1,0 +1,4 @@
+export interface LocalModel {
+  isAvailable(): Promise<boolean>;
+  generate(prompt: string): Promise<string>;
+}
