@@ -1,0 +1,15 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { getIntentAppearance } from './intentAppearance';
+import { Badge } from '@/design-system';
+import type { Intent } from '@/domain/lesson';
+
+interface IntentChipProps {
+  intent: Intent | null;
+}
+
+export function IntentChip({ intent }: IntentChipProps): ReactElement {
+  const { t } = useTranslation();
+  const { tint } = getIntentAppearance(intent);
+  return <Badge label={t(`common.intent.${intent ?? 'none'}`)} tint={tint} />;
+}

@@ -1,0 +1,48 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Icon, Row, Text } from '../primitives';
+import { useTheme } from '../theme';
+import { type ColorRole, radii, spacing } from '../tokens';
+
+const TONES = {
+  neutral: { background: 'surfaceMuted', foreground: 'textPrimary' },
+  primary: { background: 'primaryContainer', foreground: 'primary' },
+  success: { background: 'successContainer', foreground: 'successText' },
+  warning: { background: 'warningContainer', foreground: 'warningText' },
+  danger: { background: 'dangerContainer', foreground: 'dangerText' },
+} satisfies Record<string, { background: ColorRole; foreground: ColorRole }>;
+
+export type BadgeTone = keyof typeof TONES;
+
+interface BadgeProps {
+  label: string;
+  icon?: LucideIcon;
+  tone?: BadgeTone;
+  /** A category tint, used in place of the tone's colours. */
+  tint?: string;
+}
+
+/** A static label. In a `Stack`, wrap it in a `Row` so that it does not stretch. */
+export function Badge({ label, icon, tone = 'neutral', tint }: BadgeProps): ReactElement {
+  const { colors } = useTheme();
+  const foreground = tint ? 'onAccent' : TONES[tone].foreground;
+  const backgroundColor = tint ?? colors[TONES[tone].background];
+  return (
+    <Row gap="xs" style={[styles.badge, { backgroundColor }]}>
+      {icon && <Icon icon={icon} size={14} color={foreground} />}
+      <Text variant="badge" color={foreground}>
+        {label}
+      </Text>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: {
+    maxWidth: '100%',
+    paddingHorizontal: 10,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.round,
+  },
+});

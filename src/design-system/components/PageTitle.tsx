@@ -1,0 +1,25 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Row, Stack, Text } from '../primitives';
+
+interface PageTitleProps {
+  overline: string;
+  title: string;
+  /** Trailing actions. */
+  children?: ReactNode;
+}
+
+export function PageTitle({ overline, title, children }: PageTitleProps): ReactElement {
+  return (
+    <Row gap="sm" align="flex-end">
+      <Stack grow>
+        <Text variant="overline" color="textSecondary">
+          {overline}
+        </Text>
+        <Text variant="title" role="heading">
+          {title}
+        </Text>
+      </Stack>
+      {children}
+    </Row>
+  );
+}

@@ -1,0 +1,31 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import type { ReactElement, ReactNode } from 'react';
+import { Icon, Pressable, Stack, Text } from '../primitives';
+import { FieldFrame } from './FieldFrame';
+
+interface PickerButtonProps {
+  label: string;
+  valueText: string;
+  leading?: ReactNode;
+  onPress: () => void;
+}
+
+/** A field that shows a value and opens a picker for it. */
+export function PickerButton({
+  label,
+  valueText,
+  leading,
+  onPress,
+}: PickerButtonProps): ReactElement {
+  return (
+    <Pressable aria-label={label} aria-valuetext={valueText} onPress={onPress}>
+      <FieldFrame>
+        {leading}
+        <Stack grow>
+          <Text>{valueText}</Text>
+        </Stack>
+        <Icon icon={ChevronDown} />
+      </FieldFrame>
+    </Pressable>
+  );
+}

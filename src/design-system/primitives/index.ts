@@ -1,0 +1,4 @@
+export * from './Icon';
+export * from './Pressable';
+export * from './Stack';
+export * from './Text';

@@ -1,0 +1,6 @@
+import { Nunito_600SemiBold } from '@expo-google-fonts/nunito/600SemiBold';
+import { Nunito_700Bold } from '@expo-google-fonts/nunito/700Bold';
+import { Nunito_800ExtraBold } from '@expo-google-fonts/nunito/800ExtraBold';
+
+/** The bundled font files, by family name. */
+export const fontAssets = { Nunito_600SemiBold, Nunito_700Bold, Nunito_800ExtraBold };

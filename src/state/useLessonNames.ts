@@ -1,0 +1,20 @@
+import { useQuery } from '@tanstack/react-query';
+import { queryKeys } from './queryKeys';
+import { useServices } from '@/services/ServicesContext';
+import {
+  type LessonName,
+  type LessonNameField,
+  listLessonNames,
+} from '@/services/database/queries/listLessonNames';
+
+const NO_NAMES: LessonName[] = [];
+
+/** Returns the classes or subjects in use, the one with the latest lesson first. */
+export function useLessonNames(field: LessonNameField): LessonName[] {
+  const { database } = useServices();
+  const { data } = useQuery({
+    queryKey: [...queryKeys.allLessons, 'names', field],
+    queryFn: () => database.runQuery((sql) => listLessonNames(sql, field)),
+  });
+  return data ?? NO_NAMES;
+}
