@@ -1,0 +1,19 @@
+import type {
+  NotificationPermission,
+  NotificationScheduler,
+} from '@/services/notifications/NotificationScheduler';
+
+export class FakeNotificationScheduler implements NotificationScheduler {
+  permission: NotificationPermission = 'undetermined';
+  /** What the teacher answers in the system prompt. */
+  promptResult: NotificationPermission = 'granted';
+
+  getPermission(): Promise<NotificationPermission> {
+    return Promise.resolve(this.permission);
+  }
+
+  requestPermission(): Promise<NotificationPermission> {
+    if (this.permission === 'undetermined') this.permission = this.promptResult;
+    return this.getPermission();
+  }
+}

@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+import { RootErrorBoundary } from './RootErrorBoundary';
+import { StartupGate } from './StartupGate';
+import { AppProviders } from './providers/AppProviders';
+import { ThemeProvider } from './providers/ThemeProvider';
+import { AppNavigator } from '@/navigation/AppNavigator';
+import type { AppServices } from '@/services/AppServices';
+
+interface AppProps {
+  services: AppServices;
+}
+
+export function App({ services }: AppProps): ReactElement {
+  return (
+    <AppProviders services={services}>
+      <ThemeProvider>
+        <RootErrorBoundary>
+          <StartupGate>
+            <AppNavigator />
+          </StartupGate>
+        </RootErrorBoundary>
+      </ThemeProvider>
+    </AppProviders>
+  );
+}

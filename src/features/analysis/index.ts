@@ -1,0 +1,2 @@
+export { ModelStatusRow } from './components/ModelStatusRow';
+export * from './navigation';

@@ -1,0 +1,8 @@
+import type { FeatureScreens } from '@/state/navigation';
+
+export interface InsightsRoutes {
+  /** `classKey` is the class selected at first. Null selects all classes. */
+  Insights: { classKey: string | null };
+}
+
+export const insightsScreens: Partial<FeatureScreens<InsightsRoutes>> = {};

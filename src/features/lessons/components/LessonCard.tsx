@@ -1,0 +1,73 @@
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { StatusBadge } from './StatusBadge';
+import { SwipeToDelete } from './SwipeToDelete';
+import { GanttStrip } from '@/components/GanttStrip';
+import { Card, Pressable, Row, spacing, Stack, Text } from '@/design-system';
+import { getTotalPlannedMinutes, type LessonSummary } from '@/domain/lesson';
+import { StartLessonButton } from '@/features/teaching';
+import { formatCalendarDate, formatMinutes, joinDetails } from '@/services/i18n/formatters';
+import { useOpenLesson } from '@/state/navigation';
+
+interface LessonCardProps {
+  lesson: LessonSummary;
+  /** Today's next lesson is drawn larger, with a Start button. */
+  isNext: boolean;
+  onDelete: (lesson: LessonSummary) => void;
+}
+
+export const LessonCard = memo(function LessonCard({
+  lesson,
+  isNext,
+  onDelete,
+}: LessonCardProps): ReactElement {
+  const { t } = useTranslation();
+  const openLesson = useOpenLesson();
+  const details = [
+    lesson.className,
+    formatCalendarDate(lesson.date, 'short'),
+    formatMinutes(getTotalPlannedMinutes(lesson.segments)),
+  ];
+  return (
+    <SwipeToDelete onSwipe={() => onDelete(lesson)}>
+      <Card style={styles.card}>
+        <Pressable
+          aria-label={[lesson.title, ...details, t(`common.status.${lesson.status}`)]
+            .filter(Boolean)
+            .join(', ')}
+          accessibilityActions={[{ name: 'delete', label: t('common.delete') }]}
+          onAccessibilityAction={() => onDelete(lesson)}
+          onPress={() => openLesson(lesson.id)}
+          style={styles.summary}
+        >
+          <Row gap="sm" align="flex-start">
+            <Stack grow>
+              <Text variant={isNext ? 'heading' : 'item'} numberOfLines={3}>
+                {lesson.title}
+              </Text>
+              <Text variant="caption" color="textSecondary">
+                {joinDetails(details)}
+              </Text>
+            </Stack>
+            <StatusBadge status={lesson.status} />
+          </Row>
+          {lesson.segments.length > 0 && (
+            <GanttStrip segments={lesson.segments} height={isNext ? 36 : 8} />
+          )}
+        </Pressable>
+        {isNext && (
+          <View style={styles.startButton}>
+            <StartLessonButton lessonId={lesson.id} isCompact />
+          </View>
+        )}
+      </Card>
+    </SwipeToDelete>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { padding: 0 },
+  summary: { gap: spacing.md, padding: spacing.lg },
+  startButton: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+});

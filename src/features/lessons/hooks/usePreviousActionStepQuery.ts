@@ -1,0 +1,18 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import type { Lesson } from '@/domain/lesson';
+import { useServices } from '@/services/ServicesContext';
+import {
+  findPreviousActionStep,
+  type PreviousActionStep,
+} from '@/services/database/queries/findPreviousActionStep';
+import { queryKeys } from '@/state/queryKeys';
+
+export function usePreviousActionStepQuery(
+  lesson: Pick<Lesson, 'className' | 'date'>,
+): UseQueryResult<PreviousActionStep | null> {
+  const { database } = useServices();
+  return useQuery({
+    queryKey: [...queryKeys.allLessons, 'previousActionStep', lesson],
+    queryFn: () => database.runQuery((sql) => findPreviousActionStep(sql, lesson)),
+  });
+}

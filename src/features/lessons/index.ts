@@ -1,0 +1,2 @@
+export * from './navigation';
+export { LessonListScreen } from './screens/LessonListScreen';

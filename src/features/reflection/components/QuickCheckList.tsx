@@ -1,0 +1,5 @@
+import type { ReactElement } from 'react';
+
+export function QuickCheckList(_props: { lessonId: string }): ReactElement | null {
+  return null;
+}

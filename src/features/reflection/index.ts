@@ -1,0 +1,3 @@
+export { QuickCheckList } from './components/QuickCheckList';
+export { ReflectSection } from './components/ReflectSection';
+export * from './navigation';

@@ -1,0 +1,7 @@
+import type { FeatureScreens } from '@/state/navigation';
+
+export interface SettingsRoutes {
+  About: undefined;
+}
+
+export const settingsScreens: Partial<FeatureScreens<SettingsRoutes>> = {};

@@ -1,0 +1,5 @@
+import type { ReactElement } from 'react';
+
+export function RunBanner(_props: { isAtScreenBottom?: boolean }): ReactElement | null {
+  return null;
+}

@@ -1,0 +1,19 @@
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { type ReactElement, useMemo } from 'react';
+import { RootNavigator } from './RootNavigator';
+import { useTheme } from '@/design-system';
+import { RunSupervisor } from '@/features/teaching';
+
+export function AppNavigator(): ReactElement {
+  const { colors, isDark } = useTheme();
+  const navigationTheme = useMemo(() => {
+    const baseTheme = isDark ? DarkTheme : DefaultTheme;
+    return { ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } };
+  }, [colors, isDark]);
+  return (
+    <NavigationContainer theme={navigationTheme}>
+      <RootNavigator />
+      <RunSupervisor />
+    </NavigationContainer>
+  );
+}
