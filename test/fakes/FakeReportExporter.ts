@@ -1,0 +1,5 @@
+import type { ReportExporter } from '@/services/report-export/ReportExporter';
+
+export class FakeReportExporter implements ReportExporter {
+  clearCache = jest.fn(async () => {});
+}
