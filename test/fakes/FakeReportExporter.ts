@@ -1,5 +1,23 @@
-import type { ReportExporter } from '@/services/report-export/ReportExporter';
+import type {
+  PdfSource,
+  ReportExporter,
+  SaveResult,
+} from '@/services/report-export/ReportExporter';
+
+export const FAKE_PDF_URI = 'file:///cache/reports/report.pdf';
 
 export class FakeReportExporter implements ReportExporter {
+  createPdf = jest.fn(async (_source: PdfSource) => FAKE_PDF_URI);
+  sharePdf = jest.fn(async (_fileUri: string) => {});
+  savePdf = jest.fn(async (_fileUri: string): Promise<SaveResult> => 'saved');
   clearCache = jest.fn(async () => {});
+
+  /** Returns the text in the body of the last PDF, with tags removed and whitespace collapsed. */
+  getLastPdfText() {
+    const [{ html }] = this.createPdf.mock.lastCall;
+    return html
+      .slice(html.indexOf('<body'))
+      .replace(/<[^>]*>/g, ' ')
+      .replace(/\s+/g, ' ');
+  }
 }

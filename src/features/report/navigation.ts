@@ -1,7 +1,11 @@
+import { ReportPreviewScreen } from './screens/ReportPreviewScreen';
+import { withLessonDocument } from '@/components/withLessonDocument';
 import type { FeatureScreens } from '@/state/navigation';
 
 export interface ReportRoutes {
   ReportPreview: { lessonId: string };
 }
 
-export const reportScreens: Partial<FeatureScreens<ReportRoutes>> = {};
+export const reportScreens: FeatureScreens<ReportRoutes> = {
+  ReportPreview: { screen: withLessonDocument(ReportPreviewScreen) },
+};

@@ -1,0 +1,3 @@
+export * from './createReport';
+export * from './getPaperSize';
+export * from './getReportFileName';

@@ -1,0 +1,16 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { LabelledText } from '../formatReport';
+import { Text } from '@/design-system';
+
+export function LabelledParagraph({ label, text }: LabelledText): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Text variant="caption">
+      <Text variant="label" color="textSecondary">
+        {t('report.fieldLabel', { label })}
+      </Text>{' '}
+      {text}
+    </Text>
+  );
+}

@@ -1,0 +1,60 @@
+import type { FormattedSegment } from '../formatReport';
+import { html, type Markup } from './html';
+import { renderIntentTile } from './renderGraphics';
+import { renderLabelledText, renderText } from './renderText';
+import { i18n } from '@/services/i18n';
+
+interface Column {
+  title: string;
+  getText: (segment: FormattedSegment) => string;
+}
+
+/** Returns the columns after the segment's title, without any that is empty in every row. */
+function getColumns(segments: readonly FormattedSegment[]): Column[] {
+  const columns: Column[] = [
+    { title: i18n.t('common.planned'), getText: ({ planned }) => planned },
+    { title: i18n.t('common.actual'), getText: ({ actual }) => actual },
+    { title: i18n.t('report.engagement'), getText: ({ engagement }) => engagement },
+    { title: i18n.t('report.learningSeen'), getText: ({ learningEvidence }) => learningEvidence },
+  ];
+  return columns.filter(({ getText }) => segments.some((segment) => getText(segment) !== ''));
+}
+
+/** Each segment has its own `tbody`, so that a page break never separates a row from its note. */
+function renderSegment(segment: FormattedSegment, columns: readonly Column[]): Markup {
+  const noteRow = html`
+    <tr>
+      <td class="note" colspan="${columns.length + 1}">
+        ${renderLabelledText({ label: i18n.t('report.note'), text: segment.note })}
+      </td>
+    </tr>
+  `;
+  return html`
+    <tbody>
+      <tr>
+        <th scope="row">
+          <div class="segment">
+            ${renderIntentTile(segment.intent)} ${renderText(segment.title)}
+          </div>
+        </th>
+        ${columns.map(({ getText }) => html`<td>${getText(segment) || i18n.t('report.noAnswer')}</td>`)}
+      </tr>
+      ${segment.note !== '' && noteRow}
+    </tbody>
+  `;
+}
+
+export function renderSegmentTable(segments: readonly FormattedSegment[]): Markup {
+  const columns = getColumns(segments);
+  return html`
+    <table>
+      <thead>
+        <tr class="overline">
+          <th scope="col">${i18n.t('report.segment')}</th>
+          ${columns.map(({ title }) => html`<th scope="col">${title}</th>`)}
+        </tr>
+      </thead>
+      ${segments.map((segment) => renderSegment(segment, columns))}
+    </table>
+  `;
+}
