@@ -25,6 +25,12 @@ export interface Principle {
   guidelines: readonly Guideline[];
 }
 
+export interface CheckpointPath {
+  principle: Principle;
+  guideline: Guideline;
+  checkpoint: Checkpoint;
+}
+
 export const UDL_CITATION: string = guidelinesJson.citation;
 
 export const PRINCIPLES: readonly Principle[] = guidelinesJson.principles.map((principle) => {
@@ -61,3 +67,14 @@ export function getCheckpoints(checkpointIds: readonly string[]): Checkpoint[] {
 
 export const checkpointIdSchema = z.enum([...checkpointsById.keys()]);
 export const checkpointIdsSchema = z.array(checkpointIdSchema).max(CHECKPOINTS.length);
+
+/** Returns the principle and the guideline that hold `checkpointId`. Throws if it is unknown. */
+export function getCheckpointPath(checkpointId: string): CheckpointPath {
+  for (const principle of PRINCIPLES) {
+    for (const guideline of principle.guidelines) {
+      const checkpoint = guideline.checkpoints.find(({ id }) => id === checkpointId);
+      if (checkpoint) return { principle, guideline, checkpoint };
+    }
+  }
+  throw new RangeError(`No checkpoint has checkpointId ${checkpointId}`);
+}

@@ -1,1 +1,2 @@
 export * from './guidelines';
+export * from './searchGuidelines';
