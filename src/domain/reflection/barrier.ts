@@ -24,3 +24,29 @@ export const barrierSchema = z.object({
   createdAt: timestampSchema,
 });
 export type Barrier = z.infer<typeof barrierSchema>;
+
+/** Returns the editor's initial values. A link to a segment outside `segmentIds` is removed. */
+export function createBarrierContent(
+  {
+    description = '',
+    segmentId = null,
+    learnersAffected = '',
+    solution = '',
+    checkpointIds = [],
+  }: Partial<BarrierContent>,
+  segmentIds: readonly string[],
+): BarrierContent {
+  return {
+    description,
+    segmentId: segmentIds.find((id) => id === segmentId) ?? null,
+    learnersAffected,
+    solution,
+    checkpointIds: [...new Set(checkpointIds)],
+  };
+}
+
+/** Removes `strategy` from `solution` if it is there, and otherwise adds it on a line of its own. */
+export function toggleStrategy(solution: string, strategy: string): string {
+  if (!solution.includes(strategy)) return `${solution.trimEnd()}\n${strategy}`.trimStart();
+  return solution.replace(`${strategy}\n`, '').replace(strategy, '').trim();
+}

@@ -2,3 +2,4 @@ export * from './barrier';
 export * from './getLessonStatistics';
 export * from './getTimeComparison';
 export * from './rating';
+export * from './segmentCoverage';

@@ -37,7 +37,7 @@ export function isRated(content: RatingContent | null): boolean {
   return content !== null && (content.rating !== null || content.isSkipped);
 }
 
-/** Applies `changes`. Setting `isSkipped` clears the rating, and setting a rating clears it. */
+/** Applies `changes`. Setting `isSkipped` clears both answers, and setting a rating clears it. */
 export function applyRatingChanges(
   content: RatingContent,
   changes: Partial<RatingContent>,

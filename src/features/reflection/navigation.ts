@@ -1,3 +1,5 @@
+import { BarrierEditorScreen } from './screens/BarrierEditorScreen';
+import { withLessonDocument } from '@/components/withLessonDocument';
 import type { Finding } from '@/domain/ai/analysis';
 import type { BarrierContent } from '@/domain/reflection';
 import type { FeatureScreens } from '@/state/navigation';
@@ -15,4 +17,9 @@ export interface ReflectionRoutes {
   };
 }
 
-export const reflectionScreens: Partial<FeatureScreens<ReflectionRoutes>> = {};
+export const reflectionScreens: Partial<FeatureScreens<ReflectionRoutes>> = {
+  BarrierEditor: {
+    screen: withLessonDocument(BarrierEditorScreen, { isModal: true }),
+    options: { presentation: 'modal' },
+  },
+};

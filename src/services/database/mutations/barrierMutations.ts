@@ -1,7 +1,7 @@
 import type { Database } from '../Database';
 import { createId } from '../createId';
 import { updateFindingState } from '../repositories/analysisRepository';
-import { barrierTable } from '../repositories/barrierRepository';
+import { barrierTable, deleteBarrierRow, getBarrier } from '../repositories/barrierRepository';
 import { runLessonTransaction } from './runLessonTransaction';
 import type { Finding } from '@/domain/ai/analysis';
 import { type BarrierContent, barrierContentSchema } from '@/domain/reflection';
@@ -30,5 +30,32 @@ export function createBarrier(
       },
     ]);
     if (finding) await updateFindingState(sql, lessonId, finding.id, 'accepted');
+  });
+}
+
+/** Replaces the barrier's content, and keeps its source and its position in the list. */
+export function updateBarrier(
+  database: Database,
+  {
+    lessonId,
+    barrierId,
+    content,
+  }: { lessonId: string; barrierId: string; content: BarrierContent },
+): Promise<void> {
+  return runLessonTransaction(database, lessonId, async (sql) => {
+    const barrier = await getBarrier(sql, barrierId);
+    await barrierTable.upsert(sql, [{ ...barrier, ...barrierContentSchema.parse(content) }]);
+  });
+}
+
+/** Deletes the barrier, and reopens the finding that it was added from. */
+export function deleteBarrier(
+  database: Database,
+  { lessonId, barrierId }: { lessonId: string; barrierId: string },
+): Promise<void> {
+  return runLessonTransaction(database, lessonId, async (sql) => {
+    const { findingId } = await getBarrier(sql, barrierId);
+    await deleteBarrierRow(sql, barrierId);
+    if (findingId !== null) await updateFindingState(sql, lessonId, findingId, 'open');
   });
 }

@@ -1,10 +1,13 @@
 import type { Database } from '../Database';
 import { createId } from '../createId';
+import { getLessonDocument } from '../queries/findLessonDocument';
 import { findRating, ratingTable } from '../repositories/ratingRepository';
 import { runLessonTransaction } from './runLessonTransaction';
 import {
   applyRatingChanges,
+  canSkipSegment,
   EMPTY_RATING_CONTENT,
+  getSegmentCoverage,
   type RatingContent,
   ratingContentSchema,
 } from '@/domain/reflection';
@@ -16,11 +19,18 @@ export interface SaveRatingInput {
   changes: Partial<RatingContent>;
 }
 
+/** Rejects `isSkipped` for a lesson that has not been taught, or a segment that its run reached. */
 export function saveRating(
   database: Database,
   { lessonId, segmentId, changes }: SaveRatingInput,
 ): Promise<void> {
   return runLessonTransaction(database, lessonId, async (sql) => {
+    if (changes.isSkipped) {
+      const coverage = getSegmentCoverage(await getLessonDocument(sql, lessonId), segmentId);
+      if (!canSkipSegment(coverage)) {
+        throw new Error(`isSkipped cannot be set: segmentId ${segmentId} has coverage ${coverage}`);
+      }
+    }
     const storedRating = await findRating(sql, segmentId);
     const content = applyRatingChanges(storedRating ?? EMPTY_RATING_CONTENT, changes);
     const id = storedRating?.id ?? createId();
