@@ -1,3 +1,4 @@
+import { InsightsScreen } from './screens/InsightsScreen';
 import type { FeatureScreens } from '@/state/navigation';
 
 export interface InsightsRoutes {
@@ -5,4 +6,6 @@ export interface InsightsRoutes {
   Insights: { classKey: string | null };
 }
 
-export const insightsScreens: Partial<FeatureScreens<InsightsRoutes>> = {};
+export const insightsScreens: FeatureScreens<InsightsRoutes> = {
+  Insights: { screen: InsightsScreen },
+};

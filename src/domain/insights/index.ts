@@ -1,0 +1,3 @@
+export * from './createInsights';
+export * from './getEngagementTrend';
+export * from './insightTotals';

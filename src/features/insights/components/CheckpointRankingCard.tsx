@@ -1,0 +1,63 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Bar } from './Bar';
+import { ChartCard } from './ChartCard';
+import { CheckpointLabel } from '@/components/CheckpointLabel';
+import { PRINCIPLE_COLORS } from '@/components/principleColors';
+import { Hint, Row, SegmentedControl, Stack, Text, useTheme } from '@/design-system';
+import { CHECKPOINT_SOURCES, type CheckpointSource, type Insights } from '@/domain/insights';
+
+interface CheckpointRankingCardProps {
+  rankings: Insights['checkpointRankings'];
+}
+
+export function CheckpointRankingCard({ rankings }: CheckpointRankingCardProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const [source, setSource] = useState<CheckpointSource>('barriers');
+  const { recordCount, entries } = rankings[source];
+  const isEmpty = entries.length === 0;
+  return (
+    <ChartCard
+      title={t('insights.checkpoints.title')}
+      sampleSize={
+        isEmpty ? undefined : t(`insights.checkpoints.sampleSize.${source}`, { count: recordCount })
+      }
+    >
+      <SegmentedControl
+        label={t('insights.checkpoints.sourceLabel')}
+        optionRole="radio"
+        options={CHECKPOINT_SOURCES.map((value) => ({
+          value,
+          label: t(`insights.checkpoints.sources.${value}`),
+        }))}
+        value={source}
+        onChange={setSource}
+      />
+      {isEmpty && <Hint text={t(`insights.checkpoints.empty.${source}`)} />}
+      {entries.map(({ checkpoint, count }) => {
+        const countText = t('insights.checkpoints.count', { count });
+        return (
+          <Stack
+            key={checkpoint.id}
+            accessible
+            role="img"
+            aria-label={`${checkpoint.id} ${checkpoint.title}, ${countText}`}
+            gap="sm"
+          >
+            <Row gap="sm" align="flex-start">
+              <Stack grow>
+                <CheckpointLabel checkpoint={checkpoint} />
+              </Stack>
+              <Text variant="label">{countText}</Text>
+            </Row>
+            <Bar
+              fraction={count / recordCount}
+              color={colors[PRINCIPLE_COLORS[checkpoint.principle]]}
+            />
+          </Stack>
+        );
+      })}
+    </ChartCard>
+  );
+}

@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { formatMeanRating, formatPeriod, formatSampleSize } from '../formatters';
+import { ChartCard } from './ChartCard';
+import { TooFewLessonsCard } from './TooFewLessonsCard';
+import { TrendChart } from './TrendChart';
+import { TrendFigures } from './TrendFigures';
+import { Row, Stack, Text } from '@/design-system';
+import type { EngagementTrend, Sample } from '@/domain/insights';
+
+interface TrendCardProps {
+  trend: EngagementTrend;
+  sample: Sample;
+}
+
+export function TrendCard({ trend, sample }: TrendCardProps): ReactElement {
+  const { t } = useTranslation();
+  const title = t('insights.trend.title');
+  if (!sample.isSufficient) {
+    return <TooFewLessonsCard title={title} requirement="rated" lessonCount={sample.lessonCount} />;
+  }
+  const [firstPoint, ...laterPoints] = trend.points;
+  const lastPoint = laterPoints.at(-1);
+  if (!firstPoint || !lastPoint) {
+    return <ChartCard title={title} description={t('insights.trend.singleDay')} />;
+  }
+
+  const firstPeriod = formatPeriod(firstPoint.date, trend.period);
+  const lastPeriod = formatPeriod(lastPoint.date, trend.period);
+  const description = t('insights.trend.summary', {
+    frequency: t(`insights.trend.frequency.${trend.period}`),
+    firstRating: formatMeanRating(firstPoint.meanRating),
+    firstPeriod,
+    lastRating: formatMeanRating(lastPoint.meanRating),
+    lastPeriod,
+  });
+  return (
+    <ChartCard title={title} description={description} sampleSize={formatSampleSize(sample)}>
+      <Stack aria-hidden>
+        <TrendChart points={trend.points} />
+        <Row gap="md" justify="space-between">
+          <Text variant="badge" color="textSecondary">
+            {firstPeriod}
+          </Text>
+          <Text variant="badge" color="textSecondary" align="right">
+            {lastPeriod}
+          </Text>
+        </Row>
+      </Stack>
+      <TrendFigures trend={trend} />
+    </ChartCard>
+  );
+}

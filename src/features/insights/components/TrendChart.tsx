@@ -1,0 +1,90 @@
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Circle, G, Line, Polygon, Polyline, Svg, Text as SvgText } from 'react-native-svg';
+import { applyOpacity, typography, useTheme } from '@/design-system';
+import type { TrendPoint } from '@/domain/insights';
+import { RATING_VALUES } from '@/domain/reflection';
+
+interface TrendChartProps {
+  points: readonly TrendPoint[];
+}
+
+const CHART_HEIGHT = 156;
+/** The space around the plot, for the axis labels and the markers on its edges. */
+const PLOT_INSETS = { top: 8, right: 6, bottom: 8, left: 22 };
+const MAX_POINT_COUNT_WITH_MARKERS = 20;
+const MIN_RATING = Math.min(...RATING_VALUES);
+const MAX_RATING = Math.max(...RATING_VALUES);
+
+function getY(rating: number): number {
+  const plotHeight = CHART_HEIGHT - PLOT_INSETS.top - PLOT_INSETS.bottom;
+  return PLOT_INSETS.top + (plotHeight * (MAX_RATING - rating)) / (MAX_RATING - MIN_RATING);
+}
+
+/** A decorative line chart on the whole rating scale. The caller provides the text. */
+export function TrendChart({ points }: TrendChartProps): ReactElement {
+  const { colors } = useTheme();
+  const [width, setWidth] = useState(0);
+  const left = PLOT_INSETS.left;
+  const right = width - PLOT_INSETS.right;
+  const bottom = getY(MIN_RATING);
+  const positions = points.map(({ timeFraction, meanRating }) => ({
+    x: left + timeFraction * (right - left),
+    y: getY(meanRating),
+  }));
+  const linePoints = positions.map(({ x, y }) => `${x},${y}`).join(' ');
+  const markers = points.length <= MAX_POINT_COUNT_WITH_MARKERS ? positions : positions.slice(-1);
+
+  return (
+    <View
+      aria-hidden
+      style={styles.chart}
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+    >
+      <Svg width={width} height={CHART_HEIGHT} style={styles.drawing}>
+        {RATING_VALUES.map((rating) => (
+          <G key={rating}>
+            <Line x1={left} x2={right} y1={getY(rating)} y2={getY(rating)} stroke={colors.border} />
+            <SvgText
+              x={0}
+              y={getY(rating) + typography.badge.fontSize / 3}
+              fill={colors.textSecondary}
+              fontFamily={typography.badge.fontFamily}
+              fontSize={typography.badge.fontSize}
+            >
+              {rating}
+            </SvgText>
+          </G>
+        ))}
+        <Polygon
+          points={`${left},${bottom} ${linePoints} ${right},${bottom}`}
+          fill={applyOpacity(colors.primary, 0.12)}
+        />
+        <Polyline
+          points={linePoints}
+          fill="none"
+          stroke={colors.primary}
+          strokeWidth={3}
+          strokeLinecap="round"
+          strokeLinejoin="round"
+        />
+        {markers.map(({ x, y }, index) => (
+          <Circle
+            key={index}
+            cx={x}
+            cy={y}
+            r={4}
+            fill={colors.surface}
+            stroke={colors.primary}
+            strokeWidth={2.5}
+          />
+        ))}
+      </Svg>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  chart: { height: CHART_HEIGHT },
+  drawing: { position: 'absolute' },
+});
