@@ -17,6 +17,8 @@ export const ratingContentSchema = z.object({
 });
 export type RatingContent = z.infer<typeof ratingContentSchema>;
 
+export const ratingNoteSchema = ratingContentSchema.pick({ note: true });
+
 export const engagementRatingSchema = z.object({
   id: idSchema,
   lessonId: idSchema,
@@ -31,6 +33,16 @@ export const EMPTY_RATING_CONTENT: RatingContent = {
   learningEvidence: null,
   isSkipped: false,
 };
+
+/** Returns the content of the segment's rating, which is empty if it has none. */
+export function getRatingContent(
+  ratings: readonly EngagementRating[],
+  segmentId: string,
+): RatingContent {
+  const { rating, note, learningEvidence, isSkipped } =
+    ratings.find((candidate) => candidate.segmentId === segmentId) ?? EMPTY_RATING_CONTENT;
+  return { rating, note, learningEvidence, isSkipped };
+}
 
 /** A segment that is marked as not taught counts as rated. */
 export function isRated(content: RatingContent | null): boolean {

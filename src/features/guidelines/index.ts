@@ -1,3 +1,4 @@
 export { CheckpointField } from './components/CheckpointField';
+export { CheckpointRow } from './components/CheckpointRow';
 export { GuidelinesScreen } from './screens/GuidelinesScreen';
 export * from './navigation';

@@ -1,11 +1,15 @@
 import { BarrierEditorScreen } from './screens/BarrierEditorScreen';
+import { ReflectionSummaryScreen } from './screens/ReflectionSummaryScreen';
+import { SegmentReflectionScreen } from './screens/SegmentReflectionScreen';
 import { withLessonDocument } from '@/components/withLessonDocument';
 import type { Finding } from '@/domain/ai/analysis';
+import type { ReflectionSummary } from '@/domain/lesson';
 import type { BarrierContent } from '@/domain/reflection';
 import type { FeatureScreens } from '@/state/navigation';
 
 export interface ReflectionRoutes {
   SegmentReflection: { lessonId: string; segmentId: string };
+  ReflectionSummary: { lessonId: string; focusedField: keyof ReflectionSummary };
   BarrierEditor: {
     lessonId: string;
     /** The barrier to edit. Leave it out to add one. */
@@ -17,7 +21,9 @@ export interface ReflectionRoutes {
   };
 }
 
-export const reflectionScreens: Partial<FeatureScreens<ReflectionRoutes>> = {
+export const reflectionScreens: FeatureScreens<ReflectionRoutes> = {
+  SegmentReflection: { screen: withLessonDocument(SegmentReflectionScreen) },
+  ReflectionSummary: { screen: withLessonDocument(ReflectionSummaryScreen) },
   BarrierEditor: {
     screen: withLessonDocument(BarrierEditorScreen, { isModal: true }),
     options: { presentation: 'modal' },

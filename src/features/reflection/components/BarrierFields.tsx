@@ -26,7 +26,7 @@ export function BarrierFields({
   const { t } = useTranslation();
   const { control } = form;
   const segmentOptions = [
-    { value: NO_SEGMENT_VALUE, label: t('reflection.barrierEditor.wholeLesson') },
+    { value: NO_SEGMENT_VALUE, label: t('reflection.barriers.wholeLesson') },
     ...segments.map(({ id, title }, index) => ({
       value: id,
       label: t('reflection.barrierEditor.segmentOption', { position: index + 1, title }),

@@ -1,0 +1,56 @@
+import { type NavigationAction, usePreventRemove } from '@react-navigation/native';
+import Check from 'lucide-react-native/icons/check';
+import { type ReactElement, useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { type AutosaveOptions, type TextValues, useAutosave } from '../hooks/useAutosave';
+import { DiscardDialog } from '@/components/form';
+import { ErrorNotice, Hint } from '@/design-system';
+import { useAppNavigation } from '@/state/navigation';
+
+/**
+ * Autosaves `form` and shows the outcome. Leaving the screen waits for the save, and asks before
+ * it discards text that could not be saved.
+ */
+export function AutosaveNotice<Values extends TextValues>(
+  options: AutosaveOptions<Values>,
+): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { status, hasUnsavedChanges, saveNow } = useAutosave(options);
+  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+  const [isDiscarded, setIsDiscarded] = useState(false);
+  const canLeave = !hasUnsavedChanges || isDiscarded;
+  const isSaved = status === 'saved' && !hasUnsavedChanges;
+  const hasError = status === 'failed' || status === 'invalid';
+
+  usePreventRemove(!canLeave, ({ data }) => {
+    setBlockedAction(data.action);
+    saveNow();
+  });
+
+  useEffect(() => {
+    if (blockedAction && canLeave) navigation.dispatch(blockedAction);
+  }, [blockedAction, canLeave, navigation]);
+
+  return (
+    <>
+      {status === 'failed' && (
+        <ErrorNotice message={t('common.errors.saveFailed')} onRetry={saveNow} />
+      )}
+      {status === 'invalid' && <ErrorNotice message={t('reflection.autosave.invalid')} />}
+      {!hasError && (
+        <Hint
+          text={t(isSaved ? 'reflection.autosave.saved' : 'reflection.autosave.idle')}
+          icon={isSaved ? Check : undefined}
+          isCentered
+        />
+      )}
+      {blockedAction && hasError && !canLeave && (
+        <DiscardDialog
+          onDiscard={() => setIsDiscarded(true)}
+          onCancel={() => setBlockedAction(null)}
+        />
+      )}
+    </>
+  );
+}

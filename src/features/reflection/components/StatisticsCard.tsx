@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TimeComparisonChart } from '@/components/TimeComparisonChart';
+import { Card, type Statistic, StatisticRow } from '@/design-system';
+import { getSegmentOutcomes } from '@/domain/lesson';
+import { getLessonStatistics, getTimeComparison } from '@/domain/reflection';
+import { roundToMinutes } from '@/domain/time';
+import { formatActualMinutes, formatMinutes } from '@/services/i18n/formatters';
+import { useLessonDocument } from '@/state/useLessonDocument';
+
+interface StatisticsCardProps {
+  lessonId: string;
+}
+
+function LessonTotals({ lessonId }: StatisticsCardProps): ReactElement {
+  const { t } = useTranslation();
+  const { plannedMinutes, actualSeconds, longestOverrunSeconds, averageRating } = useLessonDocument(
+    lessonId,
+    getLessonStatistics,
+  );
+  const overrunMinutes = roundToMinutes(longestOverrunSeconds ?? 0);
+  const timeStatistics: Statistic[] =
+    actualSeconds === null
+      ? [
+          { label: t('common.planned'), value: formatMinutes(plannedMinutes) },
+          { label: t('reflection.statistics.taught'), value: t('common.notTimed') },
+        ]
+      : [
+          { label: t('reflection.statistics.taught'), value: formatActualMinutes(actualSeconds) },
+          {
+            label: t('reflection.statistics.longestOverrun'),
+            value:
+              overrunMinutes > 0
+                ? t('common.minutesOver', { count: overrunMinutes })
+                : t('reflection.statistics.noOverrun'),
+          },
+        ];
+  const engagement = {
+    label: t('reflection.statistics.engagement'),
+    value: averageRating?.toFixed(1) ?? t('reflection.statistics.noAverage'),
+  };
+  return <StatisticRow statistics={[...timeStatistics, engagement]} />;
+}
+
+export function StatisticsCard({ lessonId }: StatisticsCardProps): ReactElement {
+  const comparison = useLessonDocument(lessonId, (document) =>
+    getTimeComparison(getSegmentOutcomes(document)),
+  );
+  return (
+    <Card gap="md">
+      <LessonTotals lessonId={lessonId} />
+      <TimeComparisonChart comparison={comparison} />
+    </Card>
+  );
+}

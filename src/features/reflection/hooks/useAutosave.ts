@@ -1,0 +1,70 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+import { type Path, type UseFormReturn, useWatch } from 'react-hook-form';
+import { AppState } from 'react-native';
+
+export type TextValues = Record<string, string>;
+export type AutosaveStatus = 'idle' | 'saving' | 'saved' | 'invalid' | 'failed';
+
+export interface AutosaveOptions<Values extends TextValues> {
+  form: UseFormReturn<Values>;
+  /** Receives the fields that are valid, so that one invalid field does not block the others. */
+  write: (values: Partial<Values>) => Promise<unknown>;
+}
+
+interface Autosave {
+  /** The outcome of the latest save. */
+  status: AutosaveStatus;
+  hasUnsavedChanges: boolean;
+  saveNow: () => void;
+}
+
+const DEBOUNCE_MS = 600;
+
+/**
+ * Saves a form's text after a pause in typing, and at once when the app leaves the foreground. The
+ * caller re-renders at each keystroke, so call it from a small component.
+ */
+export function useAutosave<Values extends TextValues>({
+  form,
+  write,
+}: AutosaveOptions<Values>): Autosave {
+  const values = useWatch({ control: form.control }) as Values;
+  const [savedValues, setSavedValues] = useState(() => ({ ...values }));
+  const [status, setStatus] = useState<AutosaveStatus>('idle');
+  const hasUnsavedChanges = Object.entries(values).some(
+    ([name, text]) => text !== savedValues[name],
+  );
+
+  async function saveValidValues(): Promise<AutosaveStatus> {
+    const entries = Object.entries(form.getValues());
+    const isValid = await form.trigger();
+    const validValues = Object.fromEntries(
+      entries.filter(([name]) => !form.getFieldState(name as Path<Values>).invalid),
+    ) as Partial<Values>;
+    await write(validValues);
+    setSavedValues((previousValues) => ({ ...previousValues, ...validValues }));
+    return isValid ? 'saved' : 'invalid';
+  }
+
+  function saveNow(): void {
+    setStatus('saving');
+    saveValidValues().then(setStatus, () => setStatus('failed'));
+  }
+
+  // After an error, text that is changed back to its saved value must also clear the error.
+  const saveIfNeeded = useEffectEvent(() => {
+    if (hasUnsavedChanges || status === 'invalid' || status === 'failed') saveNow();
+  });
+
+  useEffect(() => {
+    const timeoutId = setTimeout(() => saveIfNeeded(), DEBOUNCE_MS);
+    return () => clearTimeout(timeoutId);
+  }, [values, hasUnsavedChanges]);
+
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', () => saveIfNeeded());
+    return () => subscription.remove();
+  }, []);
+
+  return { status, hasUnsavedChanges, saveNow };
+}
