@@ -25,11 +25,27 @@ export function useSettings(): Settings {
   return useSettingsQuery().data ?? DEFAULT_SETTINGS;
 }
 
+/** Shows the changes at once. If the write fails, the stored settings return. */
 export function useSettingsMutation(): UseMutationResult<void, Error, Partial<Settings>> {
   const { database } = useServices();
   const queryClient = useQueryClient();
+  const queryKey = queryKeys.settings;
   return useMutation({
+    mutationKey: queryKey,
     mutationFn: (changes: Partial<Settings>) => updateSettings(database, changes),
-    onSuccess: () => queryClient.invalidateQueries({ queryKey: queryKeys.settings }),
+    onMutate: async (changes) => {
+      await queryClient.cancelQueries({ queryKey });
+      const previousSettings = queryClient.getQueryData<Settings>(queryKey) ?? DEFAULT_SETTINGS;
+      queryClient.setQueryData<Settings>(queryKey, { ...previousSettings, ...changes });
+      return previousSettings;
+    },
+    onError: (_error, _changes, previousSettings) => {
+      queryClient.setQueryData<Settings>(queryKey, previousSettings);
+    },
+    onSettled: async () => {
+      // A read before the last pending write would briefly undo that write's changes.
+      const isLastWrite = queryClient.isMutating({ mutationKey: queryKey }) === 1;
+      if (isLastWrite) await queryClient.invalidateQueries({ queryKey });
+    },
   });
 }

@@ -1,0 +1,1 @@
+export { BackupGroup } from './components/BackupGroup';

@@ -1,0 +1,6 @@
+import type { Settings } from '@/domain/settings';
+
+export interface SettingsGroupProps {
+  settings: Settings;
+  onChange: (changes: Partial<Settings>) => void;
+}
