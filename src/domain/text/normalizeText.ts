@@ -26,7 +26,10 @@ export function normalizeDigits(text: string): string {
 
 /** Returns a key that is equal for names that differ only in case or spacing ("7b", "7 B "). */
 export function getNameKey(name: string): string {
-  return normalizeSingleLineText(name.normalize('NFKC')).replaceAll(' ', '').toLowerCase();
+  // A space between two digits is significant: "Year 1 2" is not "Year 12".
+  return normalizeSingleLineText(name.normalize('NFKC'))
+    .replace(/(?<!\d) | (?!\d)/g, '')
+    .toLowerCase();
 }
 
 /** Folds case, accents and typographic quotes. Apply it to both the query and the searched text. */

@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { type RefObject, useCallback, useEffect, useRef, useState } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import { SECTION_CONTROL_HEIGHT } from '../components/SectionControl';
 import type { SegmentListHandle } from '@/features/planning';
@@ -14,12 +14,13 @@ interface DocumentHeights {
 }
 
 interface SectionScroll {
-  listRef: React.RefObject<SegmentListHandle | null>;
+  listRef: RefObject<SegmentListHandle | null>;
   heights: DocumentHeights;
   setHeight: (part: keyof DocumentHeights, height: number) => void;
   visibleSection: LessonSection;
   isTitleHidden: boolean;
   handleScroll: (offset: number) => void;
+  scrollToSection: (section: LessonSection) => void;
 }
 
 /** A section becomes the visible one when its top is this close to the section control. */
@@ -52,8 +53,13 @@ export function useSectionScroll(requestedSection: LessonSection | undefined): S
   const requestedOffset = requestedSection && getSectionOffset(requestedSection, heights);
   useEffect(() => {
     if (requestedOffset === undefined) return;
-    listRef.current?.scrollToOffset({ offset: requestedOffset, animated: !isMotionReduced });
-  }, [requestedOffset, isMotionReduced]);
+    listRef.current?.scrollToOffset({ offset: requestedOffset, animated: false });
+  }, [requestedOffset]);
+
+  function scrollToSection(section: LessonSection): void {
+    const offset = getSectionOffset(section, heights);
+    listRef.current?.scrollToOffset({ offset, animated: !isMotionReduced });
+  }
 
   function handleScroll(offset: number): void {
     const reachedSections = LESSON_SECTIONS.filter(
@@ -63,5 +69,13 @@ export function useSectionScroll(requestedSection: LessonSection | undefined): S
     setIsTitleHidden(offset > 0 && offset >= heights.title);
   }
 
-  return { listRef, heights, setHeight, visibleSection, isTitleHidden, handleScroll };
+  return {
+    listRef,
+    heights,
+    setHeight,
+    visibleSection,
+    isTitleHidden,
+    handleScroll,
+    scrollToSection,
+  };
 }

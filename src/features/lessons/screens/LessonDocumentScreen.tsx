@@ -19,11 +19,23 @@ export function LessonDocumentScreen({ route }: RouteProps<'LessonDocument'>): R
   const navigation = useAppNavigation();
   const insets = useSafeAreaInsets();
   const [scrollOffset, setScrollOffset] = useState<SharedValue<number>>();
-  const { listRef, heights, setHeight, visibleSection, isTitleHidden, handleScroll } =
-    useSectionScroll(requestedSection);
+  const {
+    listRef,
+    heights,
+    setHeight,
+    visibleSection,
+    isTitleHidden,
+    handleScroll,
+    scrollToSection,
+  } = useSectionScroll(requestedSection);
 
-  function requestSection(section: LessonSection | undefined): void {
-    if (section !== requestedSection) navigation.setParams({ section });
+  function clearRequestedSection(): void {
+    if (requestedSection) navigation.setParams({ section: undefined });
+  }
+
+  function handleSectionChange(section: LessonSection): void {
+    clearRequestedSection();
+    scrollToSection(section);
   }
 
   // The header and footer are memoised so that scrolling and measuring re-render no section.
@@ -81,7 +93,7 @@ export function LessonDocumentScreen({ route }: RouteProps<'LessonDocument'>): R
       >
         <SectionControl
           section={visibleSection}
-          onChange={requestSection}
+          onChange={handleSectionChange}
           titleHeight={heights.title}
           scrollOffset={scrollOffset}
         />
@@ -93,7 +105,7 @@ export function LessonDocumentScreen({ route }: RouteProps<'LessonDocument'>): R
           onScrollOffsetInit={setScrollOffset}
           onScrollOffsetChange={handleScroll}
           onContentHeightChange={(height) => setHeight('content', height)}
-          onInteraction={() => requestSection(undefined)}
+          onInteraction={clearRequestedSection}
         />
       </Stack>
       <RunBanner isAtScreenBottom />
