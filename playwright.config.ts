@@ -1,9 +1,7 @@
-import { execFileSync } from 'node:child_process';
+import { findChromiumPath } from './scripts/findChromiumPath';
 import { defineConfig } from '@playwright/test';
 
 const port = Number(process.env.E2E_PORT ?? 8790);
-const chromiumPath =
-  process.env.CHROMIUM_PATH ?? execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim();
 
 export default defineConfig({
   testDir: 'e2e',
@@ -20,7 +18,7 @@ export default defineConfig({
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
     contextOptions: { reducedMotion: 'reduce' },
-    launchOptions: { executablePath: chromiumPath, args: ['--lang=en-GB'] },
+    launchOptions: { executablePath: findChromiumPath() },
   },
   webServer: { command: `sirv dev/dist --host 127.0.0.1 --port ${port} --quiet`, port },
 });
