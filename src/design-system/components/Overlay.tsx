@@ -1,61 +1,58 @@
-import type { ReactElement, ReactNode } from 'react';
-import { Modal, Pressable, StyleSheet, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import { useReducedMotion } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useTheme } from '../theme';
-import { spacing } from '../tokens';
+import { createContext, type ReactElement, use, useLayoutEffect, useState } from 'react';
+import { Modal, StyleSheet, View } from 'react-native';
+import { OverlayLayer, type OverlayLayerProps } from './OverlayLayer';
 
-interface OverlayProps {
+interface OverlayProps extends OverlayLayerProps {
   label: string;
-  position: 'center' | 'flex-end';
-  /** Called on a backdrop press, Android's back button and the screen reader's escape gesture. */
-  onClose: () => void;
-  children: ReactNode;
 }
 
+type SetTopLayer = (props: OverlayProps | null) => void;
+
+const TopLayerContext = createContext<SetTopLayer | null>(null);
+
 /**
- * The modal behind `Dialog` and `Sheet`, visible while it is mounted. iOS cannot present a modal
- * while a sibling is open or closing: render a second one inside the first, or change the first's
- * content.
+ * The modal behind `Dialog` and `Sheet`, visible while it is mounted. iOS fails to present or
+ * dismiss a native modal during another's transition. So the native modal is not animated, and an
+ * overlay rendered inside another is drawn as a second layer of the same native modal. To open a
+ * second overlay, render it inside the first or change the first's content; never as a sibling.
  */
-export function Overlay({ label, position, onClose, children }: OverlayProps): ReactElement {
-  const { colors } = useTheme();
-  const insets = useSafeAreaInsets();
-  const isMotionReduced = useReducedMotion();
+export function Overlay(props: OverlayProps): ReactElement {
+  const setTopLayer = use(TopLayerContext);
+  if (setTopLayer) return <NestedOverlay overlayProps={props} setTopLayer={setTopLayer} />;
+  return <ModalOverlay {...props} />;
+}
+
+function ModalOverlay(baseLayer: OverlayProps): ReactElement {
+  const [topLayer, setTopLayer] = useState<OverlayProps | null>(null);
+  const { label, onClose } = topLayer ?? baseLayer;
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={label}
-      animationType={isMotionReduced ? 'none' : 'fade'}
       supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
       onRequestClose={onClose}
     >
-      <Pressable
-        aria-hidden
-        tabIndex={-1}
-        onPress={onClose}
-        style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
-      />
-      <KeyboardAvoidingView behavior="padding" style={styles.container}>
-        <View
-          onAccessibilityEscape={onClose}
-          style={[
-            styles.container,
-            styles.content,
-            { justifyContent: position, paddingTop: insets.top + spacing.lg },
-          ]}
-        >
-          {children}
-        </View>
-      </KeyboardAvoidingView>
+      <View aria-hidden={topLayer !== null} style={StyleSheet.absoluteFill}>
+        <TopLayerContext value={setTopLayer}>
+          <OverlayLayer {...baseLayer} />
+        </TopLayerContext>
+      </View>
+      {topLayer && <OverlayLayer {...topLayer} />}
     </Modal>
   );
 }
 
-const styles = StyleSheet.create({
-  container: { flex: 1, pointerEvents: 'box-none' },
-  content: { alignItems: 'center' },
-});
+interface NestedOverlayProps {
+  overlayProps: OverlayProps;
+  setTopLayer: SetTopLayer;
+}
+
+function NestedOverlay({ overlayProps, setTopLayer }: NestedOverlayProps): null {
+  useLayoutEffect(() => {
+    setTopLayer(overlayProps);
+    return () => setTopLayer(null);
+  }, [overlayProps, setTopLayer]);
+  return null;
+}
