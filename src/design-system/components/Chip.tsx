@@ -39,7 +39,7 @@ export function Chip({
 }
 
 const styles = StyleSheet.create({
-  touchTarget: { minHeight: sizes.touchTarget, maxWidth: '100%', justifyContent: 'center' },
+  touchTarget: { minHeight: sizes.touchTarget, maxWidth: 280, justifyContent: 'center' },
   chip: {
     minWidth: sizes.touchTarget,
     paddingHorizontal: 14,

@@ -8,6 +8,9 @@ interface PageTitleProps {
   children?: ReactNode;
 }
 
+/** About two lines of the `title` variant on a phone. */
+const MAX_LARGE_TITLE_LENGTH = 44;
+
 export function PageTitle({ overline, title, children }: PageTitleProps): ReactElement {
   return (
     <Row gap="sm" align="flex-end">
@@ -15,7 +18,7 @@ export function PageTitle({ overline, title, children }: PageTitleProps): ReactE
         <Text variant="overline" color="textSecondary">
           {overline}
         </Text>
-        <Text variant="title" role="heading">
+        <Text variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title'} role="heading">
           {title}
         </Text>
       </Stack>

@@ -23,7 +23,7 @@ export function PlanActions({ lessonId }: PlanActionsProps): ReactElement {
   const isFull = segmentCount >= MAX_SEGMENT_COUNT;
   const isEmpty = segmentCount === 0;
   return (
-    <Stack gap="md" style={styles.container}>
+    <Stack gap="xl" style={styles.container}>
       {isLocked && <Hint text={t('planning.lockedHint')} icon={Lock} />}
       {isFull && <Hint text={t('planning.fullHint', { max: MAX_SEGMENT_COUNT })} isCentered />}
       {!isLocked && !isFull && (

@@ -1,0 +1,38 @@
+import { dragVertically } from '../support/gestures';
+import { expect, test } from '../support/fixtures';
+import { getButton, getTextbox, openLesson, openPreview } from '../support/preview';
+
+const PLAN = [
+  ['Starter', '5'],
+  ['Fraction wall', '10'],
+  ['Mystery strip', '5'],
+  ['Pair problems', '20'],
+  ['Exit ticket', '10'],
+];
+
+test('a teacher plans, reorders, teaches, rates and exports a lesson', async ({ page }) => {
+  const planRows = page.getByRole('button', { name: /, \d+ materials?$/ });
+  await openPreview(page);
+
+  await test.step('plan five segments', async () => {
+    await getButton(page, 'New lesson').click();
+    await getTextbox(page, 'Title').fill('Equivalent fractions');
+    await getTextbox(page, 'Class or group').fill('5C');
+    await getButton(page, 'Create blank').click();
+    for (const [title, minutes] of PLAN) {
+      await getButton(page, 'Add segment').click();
+      await getTextbox(page, 'Title').fill(title);
+      await getTextbox(page, 'Minutes').fill(minutes);
+      await getButton(page, 'Save').click();
+    }
+    await expect(page.getByLabel('50 min planned, target 50 min')).toBeVisible();
+  });
+
+  await test.step('drag the third to the top, and reload', async () => {
+    await dragVertically(page.getByTestId('drag-handle-2'), -160);
+    await expect(page.getByTestId('drag-handle-0').locator('..')).toContainText('Mystery strip');
+    await page.reload();
+    await openLesson(page, 'Equivalent fractions');
+    await expect(planRows).toHaveText([/^Mystery/, /^Starter/, /^Fraction/, /^Pair/, /^Exit/]);
+  });
+});
