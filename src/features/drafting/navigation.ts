@@ -1,3 +1,4 @@
+import { AiDraftScreen } from './screens/AiDraftScreen';
 import type { PlanDestination } from '@/domain/lesson';
 import type { FeatureScreens } from '@/state/navigation';
 
@@ -5,4 +6,6 @@ export interface DraftingRoutes {
   AiDraft: { destination: PlanDestination };
 }
 
-export const draftingScreens: Partial<FeatureScreens<DraftingRoutes>> = {};
+export const draftingScreens: FeatureScreens<DraftingRoutes> = {
+  AiDraft: { screen: AiDraftScreen, options: { presentation: 'modal' } },
+};

@@ -1,5 +1,34 @@
+import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Badge, Hint, ListRow, spacing, Stack } from '@/design-system';
+import { useServices } from '@/services/ServicesContext';
+import { useModelAvailability } from '@/state/useModelAvailability';
 
-export function ModelStatusRow(): ReactElement | null {
-  return null;
+/** One child of a `ListGroup`: the model's name and status, and the phones that have a model. */
+export function ModelStatusRow(): ReactElement {
+  const { t } = useTranslation();
+  const { localModel } = useServices();
+  const availability = useModelAvailability();
+  return (
+    <Stack style={styles.container}>
+      <ListRow
+        icon={Sparkles}
+        title={t('analysis.model.title')}
+        description={localModel.name}
+        trailing={
+          <Badge
+            tone={availability === 'available' ? 'success' : 'neutral'}
+            label={t(`analysis.model.status.${availability}`)}
+          />
+        }
+      />
+      <Hint text={t('analysis.model.supportedPhones')} />
+    </Stack>
+  );
 }
+
+const styles = StyleSheet.create({
+  container: { paddingBottom: spacing.md },
+});

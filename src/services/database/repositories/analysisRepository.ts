@@ -33,3 +33,14 @@ export async function updateFindingState(
   );
   await analysisTable.upsert(sql, [{ ...analysis, findings }]);
 }
+
+export async function deleteAnalysesByStatus(
+  sql: SqlExecutor,
+  lessonId: string,
+  modelStatus: Analysis['modelStatus'],
+): Promise<void> {
+  await sql.runAsync('DELETE FROM analyses WHERE lessonId = ? AND modelStatus = ?', [
+    lessonId,
+    modelStatus,
+  ]);
+}

@@ -1,1 +1,54 @@
-export const analysis = {} as const;
+export const analysis = {
+  model: {
+    title: 'On-device AI',
+    onDevice: 'On this device',
+    unavailable: "On-device AI isn't available on this device",
+    status: { checking: 'Checking', available: 'Available', unavailable: 'Not available' },
+    supportedPhones:
+      'AI needs an iPhone 15 Pro or later with iOS 26 and Apple Intelligence switched on, or a recent Android phone with Gemini Nano, such as a Pixel 9.',
+  },
+  progress: {
+    title: 'Analysing your lesson',
+    description: 'Looking for barriers, and for activity that only looks like learning.',
+    segment: 'Reading segment {{position}} of {{total}}',
+    status: { done: 'Done', failed: 'Not analysed', current: 'Reading', waiting: 'Waiting' },
+  },
+  result: {
+    overline: 'Analysed on this device',
+    openTitle_one: '{{count}} thing to look at',
+    openTitle_other: '{{count}} things to look at',
+    reviewedTitle: 'All looked at',
+    noFindingsTitle: 'Nothing stood out',
+    noFindingsMessage:
+      'The AI found no barrier or instructional illusion. Ratings and notes give it more to go on.',
+    caution: 'These are questions from AI, which can be wrong. You were in the room.',
+    failedSegments: 'Not analysed: {{titles}}.',
+    analyzeAgain: 'Analyse again',
+  },
+  finding: {
+    aiMark: 'AI',
+    deletedSegment: 'A deleted segment',
+    addAsBarrier: 'Add as barrier',
+    dismiss: 'Dismiss',
+    dismissed: 'Dismissed',
+    undo: 'Undo',
+    accepted: 'Added as a barrier',
+    acceptedHint: 'It will be in your report.',
+  },
+  unavailableMessage: 'Quick checks need no AI. They look at your timings and ratings.',
+  failedTitle: "Couldn't analyse this lesson",
+  failedMessage: 'The AI gave no answer that could be used. Your lesson has not changed.',
+  saveFailedTitle: "Couldn't save the analysis",
+  saveFailedMessage: "It's still here, so you can try again.",
+  emptyTitle: 'Nothing to analyse yet',
+  emptyMessage: 'The AI needs at least one segment that is planned or was taught.',
+  goToPlan: 'Go to the plan',
+  history: {
+    title: 'Past analyses',
+    findingCount_zero: 'No findings',
+    findingCount_one: '{{count}} finding',
+    findingCount_other: '{{count}} findings',
+    status: { unavailable: "AI wasn't available", failed: "Didn't finish" },
+    showing: 'Showing',
+  },
+} as const;

@@ -1,0 +1,87 @@
+import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAnalysisRun } from '../hooks/useAnalysisRun';
+import { AnalysisHistory } from './AnalysisHistory';
+import { AnalysisProgressView } from './AnalysisProgressView';
+import { AnalysisFallback } from './AnalysisFallback';
+import { FindingList } from './FindingList';
+import { OnDeviceBadge } from '@/components/OnDeviceBadge';
+import { ErrorState, Screen, ScreenScrollView, TopBar } from '@/design-system';
+import type { Analysis } from '@/domain/ai/analysis';
+import type { LessonDocument } from '@/domain/lesson';
+import { useAppNavigation } from '@/state/navigation';
+
+interface AnalysisFlowProps {
+  document: LessonDocument;
+  /** Newest first. */
+  analyses: readonly Analysis[];
+}
+
+/** Opens on the lesson's latest successful analysis, or starts its first. */
+export function AnalysisFlow({ document, analyses }: AnalysisFlowProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const [selectedId, setSelectedId] = useState<string | null>(null);
+  const run = useAnalysisRun(document, setSelectedId);
+  const analysis =
+    analyses.find(({ id }) => id === selectedId) ??
+    analyses.find(({ modelStatus }) => modelStatus === 'ok');
+
+  const startFirstAnalysis = useEffectEvent(() => {
+    if (!analysis) run.start();
+  });
+  useEffect(() => startFirstAnalysis(), []);
+
+  function handleCancel(): void {
+    run.cancel();
+    if (!analysis) navigation.goBack();
+  }
+
+  function renderContent(): ReactElement | null {
+    if (run.progress) {
+      return (
+        <AnalysisProgressView
+          lesson={document.lesson}
+          progress={run.progress}
+          canCancel={!run.isSaving}
+          onCancel={handleCancel}
+        />
+      );
+    }
+    if (run.retrySave) {
+      return (
+        <ScreenScrollView>
+          <ErrorState
+            title={t('analysis.saveFailedTitle')}
+            message={t('analysis.saveFailedMessage')}
+            onRetry={run.retrySave}
+          />
+        </ScreenScrollView>
+      );
+    }
+    if (!analysis) return null;
+    if (analysis.modelStatus !== 'ok') {
+      return <AnalysisFallback analysis={analysis} onRetry={run.start} />;
+    }
+    return (
+      <FindingList
+        key={analysis.id}
+        analysis={analysis}
+        segments={document.segments}
+        onAnalyzeAgain={run.start}
+      />
+    );
+  }
+
+  return (
+    <Screen>
+      <TopBar onExit={() => navigation.goBack()}>
+        {run.progress && <OnDeviceBadge />}
+        {!run.progress && !run.retrySave && analysis && (
+          <AnalysisHistory analyses={analyses} selectedId={analysis.id} onSelect={setSelectedId} />
+        )}
+      </TopBar>
+      {renderContent()}
+    </Screen>
+  );
+}

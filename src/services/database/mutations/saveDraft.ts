@@ -1,0 +1,34 @@
+import type { Database } from '../Database';
+import { createId } from '../createId';
+import { getLessonDocument } from '../queries/findLessonDocument';
+import { saveLessons } from '../repositories/lessonRepository';
+import { createLesson } from './lessonMutations';
+import { runLessonTransaction } from './runLessonTransaction';
+import type { SavePlanInput } from './savePlan';
+import { updatePlan } from './updatePlan';
+import type { DraftInputs } from '@/domain/ai/draftForm';
+import { lessonSchema } from '@/domain/lesson';
+
+export interface SaveDraftInput extends SavePlanInput {
+  changes: DraftInputs;
+}
+
+/** Like `savePlan`, and stores `changes` to the lesson in the same transaction. Returns its id. */
+export async function saveDraft(
+  database: Database,
+  { destination, segments, mode, changes }: SaveDraftInput,
+): Promise<string> {
+  if ('details' in destination) {
+    return createLesson(database, { details: { ...destination.details, ...changes }, segments });
+  }
+  const { lessonId } = destination;
+  await runLessonTransaction(database, lessonId, async (sql) => {
+    const { lesson } = await getLessonDocument(sql, lessonId);
+    await saveLessons(sql, [lessonSchema.parse({ ...lesson, ...changes })]);
+    await updatePlan(sql, lessonId, (storedEntries) => [
+      ...(mode === 'append' ? storedEntries : []),
+      ...segments.map((segment) => ({ ...segment, id: createId() })),
+    ]);
+  });
+  return lessonId;
+}
