@@ -1,0 +1,2 @@
+export * from './createTemplateSegments';
+export * from './lessonTemplates';
