@@ -1,4 +1,5 @@
 import type {
+  LocalNotification,
   NotificationPermission,
   NotificationScheduler,
 } from '@/services/notifications/NotificationScheduler';
@@ -7,6 +8,7 @@ export class FakeNotificationScheduler implements NotificationScheduler {
   permission: NotificationPermission = 'undetermined';
   /** What the teacher answers in the system prompt. */
   promptResult: NotificationPermission = 'granted';
+  scheduledNotifications: readonly LocalNotification[] = [];
 
   getPermission(): Promise<NotificationPermission> {
     return Promise.resolve(this.permission);
@@ -15,5 +17,10 @@ export class FakeNotificationScheduler implements NotificationScheduler {
   requestPermission(): Promise<NotificationPermission> {
     if (this.permission === 'undetermined') this.permission = this.promptResult;
     return this.getPermission();
+  }
+
+  replaceAll(notifications: readonly LocalNotification[]): Promise<void> {
+    this.scheduledNotifications = notifications;
+    return Promise.resolve();
   }
 }

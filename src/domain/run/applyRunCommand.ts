@@ -1,11 +1,5 @@
 import { MS_PER_MINUTE } from '../time';
-import {
-  getCurrentSegment,
-  getElapsedMs,
-  getSegmentDeadlineMs,
-  type RunState,
-  updateCurrentSegment,
-} from './runState';
+import { getCurrentSegment, getRemainingMs, type RunState, updateCurrentSegment } from './runState';
 import { applyDueTransitions, closeInterval, enterSegment } from './transitions';
 
 export type RunCommand =
@@ -31,7 +25,7 @@ function extendSegment(state: RunState, minutes: number, eventAtMs: number): Run
   if (!Number.isInteger(minutes) || minutes < 1) {
     throw new RangeError(`minutes must be a positive integer, received ${minutes}`);
   }
-  const overrunMs = Math.max(0, getElapsedMs(state, eventAtMs) - getSegmentDeadlineMs(state));
+  const overrunMs = Math.max(0, -getRemainingMs(state, eventAtMs));
   const extensionMs = getCurrentSegment(state).extensionMs + overrunMs + minutes * MS_PER_MINUTE;
   return { ...updateCurrentSegment(state, { extensionMs }), lastEventAtMs: eventAtMs };
 }

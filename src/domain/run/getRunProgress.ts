@@ -1,4 +1,4 @@
-import { getElapsedMs, getSegmentDeadlineMs, type RunState } from './runState';
+import { getElapsedMs, getRemainingMs, type RunState } from './runState';
 import { applyDueTransitions } from './transitions';
 
 export interface RunProgress {
@@ -17,7 +17,7 @@ export function getRunProgress(state: RunState, nowMs: number): RunProgress {
   return {
     elapsedMs,
     segmentIndex,
-    remainingMs: getSegmentDeadlineMs(currentState) - elapsedMs,
+    remainingMs: getRemainingMs(currentState, nowMs),
     actualMsBySegmentId: Object.fromEntries(
       segments.map(({ id, durationMs }, index) => [
         id,

@@ -1,12 +1,11 @@
+export * from './actualMinutes';
 export * from './applyRunCommand';
+export * from './clockDisplay';
+export * from './cues';
+export * from './forgottenRun';
+export * from './getRunPace';
 export * from './getRunProgress';
+export * from './quickNote';
 export * from './runRecords';
-export {
-  createRunState,
-  getAllottedMs,
-  getCurrentSegment,
-  getElapsedMs,
-  type RunSegment,
-  type RunState,
-} from './runState';
-export { applyDueTransitions, getBoundaryAtMs, getTransitionAtMs } from './transitions';
+export { createRunState, getLaterSegments, isOnLastSegment, type RunState } from './runState';
+export { applyDueTransitions } from './transitions';

@@ -111,3 +111,26 @@ export function fromRunRecords(
   };
   return { runId: run.id, lessonId: run.lessonId, state };
 }
+
+interface CreateUntimedRunOptions {
+  runId: string;
+  lessonId: string;
+  nowMs: number;
+}
+
+/** Returns the ended run of a lesson that was taught without the timer. It has no timings. */
+export function createUntimedRun({ runId, lessonId, nowMs }: CreateUntimedRunOptions): TeachRun {
+  return {
+    id: runId,
+    lessonId,
+    state: 'ended',
+    startedAt: nowMs,
+    pausedAt: null,
+    endedAt: nowMs,
+    totalPausedMs: 0,
+    lastEventAtMs: nowMs,
+    autoAdvance: false,
+    currentSegmentId: null,
+    segmentEnteredAtMs: 0,
+  };
+}

@@ -84,6 +84,19 @@ export function getSegmentDeadlineMs(state: RunState): number {
   return state.segmentEnteredAtMs + getAllottedMs(segment) - segment.durationMs;
 }
 
+/** Returns the current segment's time left at `nowMs`, which is negative during an overrun. */
+export function getRemainingMs(state: RunState, nowMs: number): number {
+  return getSegmentDeadlineMs(state) - getElapsedMs(state, nowMs);
+}
+
+export function getLaterSegments(state: RunState): RunSegment[] {
+  return state.segments.slice(state.segmentIndex + 1);
+}
+
+export function isOnLastSegment(state: RunState): boolean {
+  return state.segmentIndex === state.segments.length - 1;
+}
+
 export function updateCurrentSegment(state: RunState, changes: Partial<RunSegment>): RunState {
   const segments = state.segments.map((segment, index) =>
     index === state.segmentIndex ? { ...segment, ...changes } : segment,

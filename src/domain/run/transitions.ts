@@ -2,6 +2,7 @@ import {
   getCurrentSegment,
   getElapsedMs,
   getSegmentDeadlineMs,
+  isOnLastSegment,
   type RunState,
   updateCurrentSegment,
 } from './runState';
@@ -41,8 +42,7 @@ export function getBoundaryAtMs(state: RunState): number | null {
 
 /** Returns the wall-clock time of the next automatic transition, or null if none will occur. */
 export function getTransitionAtMs(state: RunState): number | null {
-  const isLastSegment = state.segmentIndex === state.segments.length - 1;
-  return state.autoAdvance && !isLastSegment ? getBoundaryAtMs(state) : null;
+  return state.autoAdvance && !isOnLastSegment(state) ? getBoundaryAtMs(state) : null;
 }
 
 /** Applies each transition due by `nowMs` at its own instant. Returns `state` itself if none is. */

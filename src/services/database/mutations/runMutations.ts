@@ -1,13 +1,21 @@
 import type { Database } from '../Database';
 import type { SqlExecutor } from '../SqlConnection';
 import { createId } from '../createId';
+import { getLessonDocument } from '../queries/findLessonDocument';
 import { clearSkippedFlags } from '../repositories/ratingRepository';
 import { deleteEndedRun, findUnfinishedRun, runTable } from '../repositories/runRepository';
 import { listSegments } from '../repositories/segmentRepository';
 import { getSettings } from '../repositories/settingsRepository';
 import { timingTable } from '../repositories/timingRepository';
 import { runLessonTransaction } from './runLessonTransaction';
-import { createRunState, type LessonRun, toRunRecords } from '@/domain/run';
+import { getSegmentOutcomes } from '@/domain/lesson';
+import {
+  correctTiming,
+  createRunState,
+  createUntimedRun,
+  type LessonRun,
+  toRunRecords,
+} from '@/domain/run';
 
 async function writeRunRecords(sql: SqlExecutor, lessonRun: LessonRun): Promise<void> {
   const { run, timings } = toRunRecords(lessonRun);
@@ -45,5 +53,39 @@ export function saveRun(database: Database, lessonRun: LessonRun): Promise<void>
       await clearSkippedFlags(sql, lessonId);
     }
     await writeRunRecords(sql, lessonRun);
+  });
+}
+
+/** Stores an ended run with no timings. Rejects if the lesson has an ended or an unfinished run. */
+export function markAsTaught(
+  database: Database,
+  { lessonId, nowMs }: { lessonId: string; nowMs: number },
+): Promise<void> {
+  return runLessonTransaction(database, lessonId, async (sql) => {
+    if ((await findUnfinishedRun(sql))?.lessonId === lessonId) {
+      throw new Error(`lessonId ${lessonId} has an unfinished run`);
+    }
+    await runTable.insert(sql, [createUntimedRun({ runId: createId(), lessonId, nowMs })]);
+  });
+}
+
+interface CorrectActualMinutesInput {
+  lessonId: string;
+  segmentId: string;
+  actualMinutes: number;
+}
+
+/** Sets a segment's reported duration in the lesson's ended run. */
+export function correctActualMinutes(
+  database: Database,
+  { lessonId, segmentId, actualMinutes }: CorrectActualMinutesInput,
+): Promise<void> {
+  return runLessonTransaction(database, lessonId, async (sql) => {
+    const document = await getLessonDocument(sql, lessonId);
+    const outcome = getSegmentOutcomes(document).find(({ segment }) => segment.id === segmentId);
+    if (!document.run || !outcome) {
+      throw new Error(`lessonId ${lessonId} has no ended run or no segmentId ${segmentId}`);
+    }
+    await timingTable.upsert(sql, [correctTiming(document.run, outcome, actualMinutes)]);
   });
 }

@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useRunClock } from '../hooks/useRunClock';
+import { ScaledText } from './ScaledText';
+import { formatElapsedTime, type RunState } from '@/domain/run';
+
+interface ElapsedClockProps {
+  state: RunState;
+  fontSize: number;
+}
+
+export function ElapsedClock({ state, fontSize }: ElapsedClockProps): ReactElement {
+  const { t } = useTranslation();
+  const time = useRunClock((nowMs) => formatElapsedTime(state, nowMs));
+  return (
+    <ScaledText
+      role="timer"
+      aria-label={t('teaching.elapsedLabel', { time })}
+      variant="clock"
+      fontSize={fontSize}
+      color={state.pausedAt === null ? 'textPrimary' : 'textSecondary'}
+      style={{ flexShrink: 0, letterSpacing: fontSize * -0.02, marginVertical: fontSize * -0.07 }}
+    >
+      {time}
+    </ScaledText>
+  );
+}

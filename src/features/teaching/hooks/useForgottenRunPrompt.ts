@@ -1,0 +1,46 @@
+import { useTranslation } from 'react-i18next';
+import { getSegmentTitle } from '../runText';
+import type { EndRunAction } from './useEndRun';
+import { useRunClock } from './useRunClock';
+import { useRunTitles } from './useRunTitles';
+import type { DialogAction } from '@/design-system';
+import {
+  endRunAtPlannedEnd,
+  formatElapsedTime,
+  isRunForgotten,
+  type LessonRun,
+} from '@/domain/run';
+
+export interface Prompt {
+  title: string;
+  message: string;
+  actions: DialogAction[];
+}
+
+/** Returns the dialog content that offers to end a forgotten run, or null if `run` is not one. */
+export function useForgottenRunPrompt(
+  { lessonId, state }: LessonRun,
+  { endRun }: EndRunAction,
+): Prompt | null {
+  const { t } = useTranslation();
+  const titles = useRunTitles(lessonId);
+  const times = useRunClock((nowMs) =>
+    isRunForgotten(state, nowMs)
+      ? {
+          elapsed: formatElapsedTime(state, nowMs),
+          plannedEnd: formatElapsedTime(endRunAtPlannedEnd(state, nowMs), nowMs),
+        }
+      : null,
+  );
+  if (!times) return null;
+
+  const segment = getSegmentTitle(titles, state.segmentIndex);
+  return {
+    title: t('teaching.forgotten.title'),
+    message: t('teaching.forgotten.message', { ...times, segment, lesson: titles.lessonTitle }),
+    actions: [
+      { label: t('teaching.forgotten.endAtPlannedEnd'), onPress: () => endRun('plannedEnd') },
+      { label: t('teaching.forgotten.endNow'), variant: 'secondary', onPress: () => endRun('now') },
+    ],
+  };
+}
