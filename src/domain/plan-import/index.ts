@@ -1,0 +1,2 @@
+export type { ParsedSegment } from './applySegmentLimits';
+export * from './parsePlanText';

@@ -1,0 +1,160 @@
+import {
+  createAlternation,
+  foldCharacters,
+  getWords,
+  WORD_END,
+  WORD_START,
+} from '../text/characters';
+import { NUMBERED_NOUNS } from '../text/planWords';
+import {
+  AMBIGUOUS_UNIT_WORDS,
+  MINUTES_BY_UNIT_WORD,
+  MINUTES_PER_HOUR,
+  UNIT_PATTERN,
+} from '../text/unitWords';
+import { RANGE_SEPARATOR, type TimeMatch } from './timeMatch';
+
+const NUMBER_WORDS = new Map(
+  Object.entries({
+    '¼': 0.25,
+    '½': 0.5,
+    '1/2': 0.5,
+    'half an': 0.5,
+    '¾': 0.75,
+    an: 1,
+    one: 1,
+    '1½': 1.5,
+    '1 ½': 1.5,
+    '1 1/2': 1.5,
+    two: 2,
+    three: 3,
+    four: 4,
+    five: 5,
+    six: 6,
+    seven: 7,
+    eight: 8,
+    nine: 9,
+    ten: 10,
+    twelve: 12,
+    fifteen: 15,
+    twenty: 20,
+    'twenty-five': 25,
+    thirty: 30,
+    'thirty-five': 35,
+    forty: 40,
+    'forty-five': 45,
+    fifty: 50,
+    sixty: 60,
+  }),
+);
+
+const NUMBER = `(?:${WORD_START}${createAlternation([...NUMBER_WORDS.keys()])}(?=[ -]|h)|\\d{1,6}(?:[.,]\\d{1,3}|:[0-5]\\d)?(?!\\d))`;
+const NUMBER_START = '(?<![a-z\\d]|\\d[.,:/])';
+const UNIT = `(${UNIT_PATTERN})${WORD_END}`;
+const ESTIMATE_WORD =
+  '(?:about|approx\\.?|approximately|around|roughly|up to|max\\.?|ca?\\.|ca|env\\.)';
+
+/** Groups: number, unit, then the number and unit of a second part ("1 hr 15 min", "1h30"). */
+const AMOUNT = new RegExp(
+  `(?:${NUMBER_START}|(?<=\\d ?x))(${NUMBER})\\+?(?:[ -]?${UNIT}(?:(?:\\.? |, | and )?(\\d{1,2})(?: ?${UNIT}|(?<=h\\d\\d|h \\d\\d(?=\\)|$))(?!\\d)))?)?`,
+  'gi',
+);
+const RANGE_GAP = new RegExp(`^${RANGE_SEPARATOR}$`, 'i');
+const MULTIPLIER_PREFIX = /(?<![\w.])(\d{1,2}) ?[x×] ?$/i;
+const ESTIMATE_PREFIX = new RegExp(`(?:${WORD_START}${ESTIMATE_WORD}|[~±约約]) ?$`, 'i');
+const ESTIMATE_SUFFIX = new RegExp(`^ ${ESTIMATE_WORD}(?= ?[)\\]]|$)`, 'i');
+/** How much of the text beside a match is searched, which bounds the work for each match. */
+const CONTEXT_LENGTH = 20;
+
+interface Amount {
+  startIndex: number;
+  endIndex: number;
+  value: number;
+  unitWord: string | undefined;
+  /** The minutes of the second part. */
+  extraMinutes: number;
+}
+
+function parseNumber(text: string): number {
+  const [whole = '', sixtieths = 0] = text.replace(',', '.').split(':');
+  return (
+    NUMBER_WORDS.get(text.toLowerCase()) ?? Number(whole) + Number(sixtieths) / MINUTES_PER_HOUR
+  );
+}
+
+function getUnitMinutes(unitWord: string | undefined): number {
+  return MINUTES_BY_UNIT_WORD.get(unitWord?.toLowerCase() ?? '') ?? 1;
+}
+
+function findAmounts(text: string): Amount[] {
+  const hasLowerCase = text !== text.toUpperCase();
+  return [...text.matchAll(AMOUNT)].flatMap((match) => {
+    const [matchedText, numberText = '', unitWord, extraNumber, extraUnitWord] = match;
+    const isClassName = hasLowerCase && /^\d+[HM]$/.test(matchedText);
+    const isBareWord = unitWord === undefined && !/^\d/.test(numberText);
+    if (isClassName || isBareWord) return [];
+    return {
+      startIndex: match.index,
+      endIndex: match.index + matchedText.length,
+      value: parseNumber(numberText),
+      unitWord,
+      extraMinutes: Number(extraNumber ?? 0) * getUnitMinutes(extraUnitWord),
+    };
+  });
+}
+
+function getTextBefore(text: string, index: number): string {
+  return text.slice(Math.max(index - CONTEXT_LENGTH, 0), index);
+}
+
+/** Distinguishes "Lab 10 - 15 min" from "Chapter 12 - 15 min" and "Relay 1 - 10 min". */
+function isRange(text: string, first: Amount, second: Amount): boolean {
+  const gap = text.slice(first.endIndex, second.startIndex);
+  if (!RANGE_GAP.test(gap)) return false;
+  if (first.unitWord !== undefined) return second.unitWord !== undefined;
+  if (second.value <= first.value) return false;
+
+  const textBefore = getTextBefore(text, first.startIndex);
+  if (!/[a-z] $/i.test(textBefore)) return true;
+  const isSpaced = gap === ' - ';
+  if (!isSpaced && second.unitWord === undefined) return true;
+  const isWide = second.value > 2 * first.value;
+  if (NUMBERED_NOUNS.has(getWords(textBefore).at(-1) ?? '')) return !isSpaced && !isWide;
+  return !(isSpaced && isWide && first.value % 5 !== 0);
+}
+
+function getCertainty({ unitWord, extraMinutes }: Amount): TimeMatch['certainty'] {
+  if (unitWord === undefined) return 'unitless';
+  const isAmbiguous = AMBIGUOUS_UNIT_WORDS.has(unitWord.toLowerCase()) && extraMinutes === 0;
+  return isAmbiguous ? 'ambiguous' : 'certain';
+}
+
+/** `first` and `last` are the ends of a range, or the same amount. */
+function createMatch(text: string, first: Amount, last: Amount): TimeMatch {
+  const multiplier = MULTIPLIER_PREFIX.exec(getTextBefore(text, first.startIndex));
+  const valueIndex = first.startIndex - (multiplier?.[0].length ?? 0);
+  const prefix = ESTIMATE_PREFIX.exec(getTextBefore(text, valueIndex));
+  const suffix = ESTIMATE_SUFFIX.exec(text.slice(last.endIndex, last.endIndex + CONTEXT_LENGTH));
+  const getMinutes = ({ value, unitWord = last.unitWord, extraMinutes }: Amount): number =>
+    (value * getUnitMinutes(unitWord) + extraMinutes) * Number(multiplier?.[1] ?? 1);
+  return {
+    startIndex: valueIndex - (prefix?.[0].length ?? 0),
+    endIndex: last.endIndex + (suffix?.[0].length ?? 0),
+    minutes: getMinutes(first),
+    endMinutes: first === last ? null : getMinutes(last),
+    certainty: getCertainty(last),
+  };
+}
+
+/** Returns the durations, ranges and bare numbers of a line whose whitespace is collapsed. */
+export function findDurations(line: string): TimeMatch[] {
+  const text = foldCharacters(line);
+  const ranges: [first: Amount, last: Amount][] = [];
+  for (const amount of findAmounts(text)) {
+    const previous = ranges.at(-1);
+    if (previous && previous[0] === previous[1] && isRange(text, previous[0], amount))
+      previous[1] = amount;
+    else ranges.push([amount, amount]);
+  }
+  return ranges.map(([first, last]) => createMatch(text, first, last));
+}
