@@ -11,13 +11,25 @@ import type { NotificationPermission } from '@/services/notifications/Notificati
 
 const QUERY_KEY = ['notificationPermission'];
 
-/** Undefined until it is read. It follows changes made in the system's settings. */
-export function useNotificationPermission(): NotificationPermission | undefined {
+interface NotificationPermissionState {
+  /** Undefined until it has been read. */
+  permission: NotificationPermission | undefined;
+  /** Opens the system's prompt. */
+  request: UseMutationResult<NotificationPermission, Error, void>;
+}
+
+/** Reads the permission at mount and when the app's state changes: system settings can alter it. */
+export function useNotificationPermission(): NotificationPermissionState {
   const { notificationScheduler } = useServices();
-  const { data, refetch } = useQuery({
+  const queryClient = useQueryClient();
+  const { data: permission, refetch } = useQuery({
     queryKey: QUERY_KEY,
     queryFn: () => notificationScheduler.getPermission(),
     staleTime: 0,
+  });
+  const request = useMutation({
+    mutationFn: () => notificationScheduler.requestPermission(),
+    onSuccess: (newPermission) => queryClient.setQueryData(QUERY_KEY, newPermission),
   });
 
   useEffect(() => {
@@ -25,19 +37,5 @@ export function useNotificationPermission(): NotificationPermission | undefined 
     return () => subscription.remove();
   }, [refetch]);
 
-  return data;
-}
-
-/** Opens the system's permission prompt. */
-export function useNotificationPermissionMutation(): UseMutationResult<
-  NotificationPermission,
-  Error,
-  void
-> {
-  const { notificationScheduler } = useServices();
-  const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn: () => notificationScheduler.requestPermission(),
-    onSuccess: () => queryClient.invalidateQueries({ queryKey: QUERY_KEY }),
-  });
+  return { permission, request };
 }

@@ -3,18 +3,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button, Card, IconButton, Row, spacing, Stack, Text } from '@/design-system';
-import {
-  useNotificationPermission,
-  useNotificationPermissionMutation,
-} from '@/state/useNotificationPermission';
+import { useNotificationPermission } from '@/state/useNotificationPermission';
 import { useSettings, useSettingsMutation } from '@/state/useSettings';
 
 /** Offers locked-phone alerts until the teacher answers once. It blocks nothing. */
 export function NotificationOffer(): ReactElement | null {
   const { t } = useTranslation();
   const { notificationsOn, hasOfferedNotifications } = useSettings();
-  const permission = useNotificationPermission();
-  const permissionRequest = useNotificationPermissionMutation();
+  const { permission, request } = useNotificationPermission();
   const settingsUpdate = useSettingsMutation();
   // The offer closes on an answer even if the write fails.
   const isAnswered = hasOfferedNotifications || !settingsUpdate.isIdle;
@@ -37,7 +33,7 @@ export function NotificationOffer(): ReactElement | null {
           isCompact
           onPress={() => {
             closeOffer();
-            permissionRequest.mutate();
+            request.mutate();
           }}
         />
         <IconButton

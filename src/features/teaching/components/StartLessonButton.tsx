@@ -35,8 +35,11 @@ function NewRunButton({ lessonId, isCompact }: StartLessonButtonProps): ReactEle
     );
   }
 
-  function handlePress(): void {
-    if (isTaught || useRunStore.getState().activeRun) setIsAsking(true);
+  async function handlePress(): Promise<void> {
+    // A tap that comes before the lesson has been read waits for it.
+    const lesson = query.data ?? (await query.refetch()).data;
+    if (!lesson) return;
+    if (lesson.isTaught || useRunStore.getState().activeRun) setIsAsking(true);
     else start();
   }
 
@@ -48,9 +51,8 @@ function NewRunButton({ lessonId, isCompact }: StartLessonButtonProps): ReactEle
         icon={isTaught ? RotateCcw : Play}
         variant={isTaught ? 'secondary' : 'accent'}
         isCompact={isCompact}
-        isBusy={query.isPending}
         disabled={isPlanEmpty}
-        onPress={handlePress}
+        onPress={() => void handlePress()}
       />
       {isPlanEmpty && <Hint text={t('teaching.needsSegment')} isCentered />}
       {isAsking && (

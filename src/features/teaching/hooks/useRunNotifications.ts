@@ -43,7 +43,7 @@ function replaceNotifications(
 export function useRunNotifications(state: RunState, titles: RunTitles): void {
   const { notificationScheduler } = useServices();
   const { notificationsOn, chimeOn, chimeSound } = useSettings();
-  const permission = useNotificationPermission();
+  const { permission } = useNotificationPermission();
   const isEnabled = notificationsOn && permission === 'granted';
   const sound = chimeOn ? chimeSound : null;
 
