@@ -13,9 +13,12 @@ export interface GuidelineSearchResult {
 const ID_PATTERN = /\d+(?:[.,]\d+)?/g;
 const WORD_SEPARATORS = /[\s\d.,;:!?&"()/–—-]+/;
 
-/** Maps British and American spellings to one form: "-ise" and "-ize", "-our" and "-or". */
+/** Maps British and American spellings to one form: "-ise/-ize", "-our/-or", "practise/practice". */
 function foldSpelling(text: string): string {
-  return text.replaceAll('z', 's').replace(/(\w{3})ou/g, '$1o');
+  return text
+    .replaceAll('z', 's')
+    .replace(/(\w{3})ou/g, '$1o')
+    .replaceAll('practis', 'practic');
 }
 
 function getWords(text: string): string[] {

@@ -1,12 +1,19 @@
+import type { Intent } from '@/domain/lesson';
 import { type CheckedSegment, getDurationSeconds, type QuickCheck } from '@/domain/reflection';
 import { i18n } from '@/services/i18n';
 import { formatActualMinutes, formatMinutes } from '@/services/i18n/formatters';
 
-export interface QuickCheckText {
+interface SegmentLine {
+  text: string;
+  /** Undefined on the line that counts the unlisted segments. */
+  intent?: Intent | null;
+}
+
+interface QuickCheckText {
   question: string;
   observation: string;
   /** The figures of the first segments that the check is about, then a count of the others. */
-  segmentLines: string[];
+  segmentLines: SegmentLine[];
 }
 
 const MAX_LISTED_SEGMENT_COUNT = 4;
@@ -60,19 +67,22 @@ function getSegmentFigures(kind: QuickCheck['kind'], segment: CheckedSegment): s
 }
 
 export function describeQuickCheck(check: QuickCheck): QuickCheckText {
-  const segmentLines = check.segments.slice(0, MAX_LISTED_SEGMENT_COUNT).map((segment) =>
-    i18n.t('reflection.checks.segmentFigures', {
-      title: segment.title,
-      figures: getSegmentFigures(check.kind, segment),
-    }),
-  );
+  const segmentLines: SegmentLine[] = check.segments
+    .slice(0, MAX_LISTED_SEGMENT_COUNT)
+    .map((segment) => ({
+      text: i18n.t('reflection.checks.segmentFigures', {
+        title: segment.title,
+        figures: getSegmentFigures(check.kind, segment),
+      }),
+      intent: segment.intent,
+    }));
   const otherCount = check.segments.length - segmentLines.length;
+  if (otherCount > 0) {
+    segmentLines.push({ text: i18n.t('reflection.checks.moreSegments', { count: otherCount }) });
+  }
   return {
     question: i18n.t(`reflection.checks.${check.kind}.question`),
     observation: getObservation(check),
-    segmentLines:
-      otherCount > 0
-        ? [...segmentLines, i18n.t('reflection.checks.moreSegments', { count: otherCount })]
-        : segmentLines,
+    segmentLines,
   };
 }

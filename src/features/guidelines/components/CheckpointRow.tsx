@@ -1,8 +1,8 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { SelectionMark } from '@/components/SelectionMark';
 import { CheckpointLabel } from '@/components/CheckpointLabel';
+import { SelectionMark } from '@/components/SelectionMark';
 import { Icon, Pressable, sizes, spacing, Stack, Text } from '@/design-system';
 import type { Checkpoint } from '@/domain/udl';
 
@@ -28,7 +28,7 @@ export function CheckpointRow({
       aria-checked={isSelected}
       accessibilityHint={detail}
       onPress={onPress}
-      style={styles.row}
+      style={[styles.row, detail !== undefined && styles.detailedRow]}
     >
       <Stack grow gap="xs">
         <CheckpointLabel checkpoint={checkpoint} />
@@ -55,4 +55,5 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingVertical: spacing.sm,
   },
+  detailedRow: { gap: spacing.md, paddingBottom: spacing.md },
 });

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { type AutosaveOptions, type TextValues, useAutosave } from '../hooks/useAutosave';
 import { DiscardDialog } from '@/components/form';
 import { ErrorNotice, Hint } from '@/design-system';
+import { MAX_TEXT_LENGTH } from '@/domain/limits';
 import { useAppNavigation } from '@/state/navigation';
 
 /**
@@ -37,7 +38,11 @@ export function AutosaveNotice<Values extends TextValues>(
       {status === 'failed' && (
         <ErrorNotice message={t('common.errors.saveFailed')} onRetry={saveNow} />
       )}
-      {status === 'invalid' && <ErrorNotice message={t('reflection.autosave.invalid')} />}
+      {status === 'invalid' && (
+        <ErrorNotice
+          message={t('reflection.autosave.invalid', { max: MAX_TEXT_LENGTH.paragraph })}
+        />
+      )}
       {!hasError && (
         <Hint
           text={t(isSaved ? 'reflection.autosave.saved' : 'reflection.autosave.idle')}

@@ -1,8 +1,6 @@
-import Trash from 'lucide-react-native/icons/trash';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { DeleteDialog } from '@/components/DeleteDialog';
-import { IconButton } from '@/design-system';
+import { DeleteButton } from '@/components/DeleteButton';
 import type { Barrier } from '@/domain/reflection';
 import { deleteBarrier } from '@/services/database/mutations/barrierMutations';
 import { useLessonMutation } from '@/state/useLessonMutation';
@@ -18,32 +16,18 @@ export function DeleteBarrierButton({
 }: DeleteBarrierButtonProps): ReactElement {
   const { id: barrierId, lessonId, findingId } = barrier;
   const { t } = useTranslation();
-  const [isDialogOpen, setIsDialogOpen] = useState(false);
   const deletion = useLessonMutation(deleteBarrier);
   return (
-    <>
-      <IconButton
-        icon={Trash}
-        label={t('reflection.barrierEditor.delete')}
-        variant="danger"
-        onPress={() => setIsDialogOpen(true)}
-      />
-      {isDialogOpen && (
-        <DeleteDialog
-          title={t('reflection.barrierEditor.deleteTitle')}
-          message={t(
-            findingId === null
-              ? 'reflection.barrierEditor.deleteMessage'
-              : 'reflection.barrierEditor.deleteFindingMessage',
-          )}
-          onDelete={() => deletion.mutateAsync({ lessonId, barrierId })}
-          onDeleted={() => {
-            setIsDialogOpen(false);
-            onDeleted();
-          }}
-          onCancel={() => setIsDialogOpen(false)}
-        />
+    <DeleteButton
+      label={t('reflection.barrierEditor.delete')}
+      title={t('reflection.barrierEditor.deleteTitle')}
+      message={t(
+        findingId === null
+          ? 'reflection.barrierEditor.deleteMessage'
+          : 'reflection.barrierEditor.deleteFindingMessage',
       )}
-    </>
+      onDelete={() => deletion.mutateAsync({ lessonId, barrierId })}
+      onDeleted={onDeleted}
+    />
   );
 }

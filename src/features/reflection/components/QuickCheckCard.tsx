@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { describeQuickCheck } from '../describeQuickCheck';
+import { IntentTile } from '@/components/IntentTile';
 import { Badge, Button, Card, radii, Row, spacing, Stack, Text } from '@/design-system';
 import type { QuickCheck } from '@/domain/reflection';
 import { getCheckpoints } from '@/domain/udl';
@@ -25,7 +26,7 @@ export function QuickCheckCard({ lessonId, check }: QuickCheckCardProps): ReactE
 
   function openBarrierEditor(): void {
     const draft = {
-      description: [observation, ...segmentLines].join('\n'),
+      description: [observation, ...segmentLines.map(({ text }) => text)].join('\n'),
       segmentId: check.segments.length === 1 ? check.segments[0]?.id : null,
       checkpointIds: check.checkpointIds,
     };
@@ -39,12 +40,19 @@ export function QuickCheckCard({ lessonId, check }: QuickCheckCardProps): ReactE
         <Text variant="caption" color="textSecondary">
           {observation}
         </Text>
-        {segmentLines.map((line, index) => (
-          <Text key={index} variant="caption" weight="bold">
-            {line}
-          </Text>
-        ))}
       </Stack>
+      {segmentLines.length > 0 && (
+        <Stack gap="sm">
+          {segmentLines.map(({ text, intent }, index) => (
+            <Row key={index} gap="sm">
+              {intent !== undefined && <IntentTile intent={intent} size={24} />}
+              <Text variant="caption" weight="bold">
+                {text}
+              </Text>
+            </Row>
+          ))}
+        </Stack>
+      )}
       <Card background="background" style={styles.checkpoints}>
         {getCheckpoints(check.checkpointIds).map((checkpoint) => (
           <CheckpointRow

@@ -82,7 +82,7 @@ export function RatingRow({ segment }: RatingRowProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  container: { paddingTop: spacing.xs, paddingBottom: spacing.md },
+  container: { gap: 2, paddingTop: spacing.xs, paddingBottom: spacing.md },
   control: {
     minHeight: sizes.touchTarget,
     flexDirection: 'row',

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { TimeComparisonChart } from '@/components/TimeComparisonChart';
-import { Card, type Statistic, StatisticRow } from '@/design-system';
+import { Card, spacing, type Statistic, StatisticRow } from '@/design-system';
 import { getSegmentOutcomes } from '@/domain/lesson';
 import { getLessonStatistics, getTimeComparison } from '@/domain/reflection';
 import { roundToMinutes } from '@/domain/time';
@@ -39,7 +40,11 @@ function LessonTotals({ lessonId }: StatisticsCardProps): ReactElement {
     label: t('reflection.statistics.engagement'),
     value: averageRating?.toFixed(1) ?? t('reflection.statistics.noAverage'),
   };
-  return <StatisticRow statistics={[...timeStatistics, engagement]} />;
+  return (
+    <View style={styles.totals}>
+      <StatisticRow statistics={[...timeStatistics, engagement]} />
+    </View>
+  );
 }
 
 export function StatisticsCard({ lessonId }: StatisticsCardProps): ReactElement {
@@ -53,3 +58,8 @@ export function StatisticsCard({ lessonId }: StatisticsCardProps): ReactElement 
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  // Uses the card's padding, so that three statistics fit on one line at 320 pt.
+  totals: { marginHorizontal: -spacing.md },
+});

@@ -3,12 +3,12 @@ import { type Path, type UseFormReturn, useWatch } from 'react-hook-form';
 import { AppState } from 'react-native';
 
 export type TextValues = Record<string, string>;
-export type AutosaveStatus = 'idle' | 'saving' | 'saved' | 'invalid' | 'failed';
+type AutosaveStatus = 'idle' | 'saving' | 'saved' | 'invalid' | 'failed';
 
 export interface AutosaveOptions<Values extends TextValues> {
   form: UseFormReturn<Values>;
-  /** Receives the fields that are valid, so that one invalid field does not block the others. */
-  write: (values: Partial<Values>) => Promise<unknown>;
+  /** Receives the changed fields that are valid: an invalid field does not block the others. */
+  write: (changes: Partial<Values>) => Promise<unknown>;
 }
 
 interface Autosave {
@@ -19,6 +19,10 @@ interface Autosave {
 }
 
 const DEBOUNCE_MS = 600;
+
+function getChangedEntries(values: TextValues, savedValues: TextValues): [string, string][] {
+  return Object.entries(values).filter(([name, text]) => text !== savedValues[name]);
+}
 
 /**
  * Saves a form's text after a pause in typing, and at once when the app leaves the foreground. The
@@ -31,18 +35,19 @@ export function useAutosave<Values extends TextValues>({
   const values = useWatch({ control: form.control }) as Values;
   const [savedValues, setSavedValues] = useState(() => ({ ...values }));
   const [status, setStatus] = useState<AutosaveStatus>('idle');
-  const hasUnsavedChanges = Object.entries(values).some(
-    ([name, text]) => text !== savedValues[name],
-  );
+  const hasUnsavedChanges = getChangedEntries(values, savedValues).length > 0;
 
   async function saveValidValues(): Promise<AutosaveStatus> {
-    const entries = Object.entries(form.getValues());
+    const changedEntries = getChangedEntries(form.getValues(), savedValues);
     const isValid = await form.trigger();
-    const validValues = Object.fromEntries(
-      entries.filter(([name]) => !form.getFieldState(name as Path<Values>).invalid),
-    ) as Partial<Values>;
-    await write(validValues);
-    setSavedValues((previousValues) => ({ ...previousValues, ...validValues }));
+    const validEntries = changedEntries.filter(
+      ([name]) => !form.getFieldState(name as Path<Values>).invalid,
+    );
+    if (validEntries.length > 0) {
+      const changes = Object.fromEntries(validEntries) as Partial<Values>;
+      await write(changes);
+      setSavedValues((previousValues) => ({ ...previousValues, ...changes }));
+    }
     return isValid ? 'saved' : 'invalid';
   }
 

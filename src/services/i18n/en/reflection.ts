@@ -28,7 +28,7 @@ export const reflection = {
     position: 'Segment {{position}} of {{count}}',
     actual: '{{duration}} taught',
     planned: '{{duration}} planned',
-    skipDescription: 'Stands for its rating and stays out of averages',
+    skipDescription: 'Counts as rated, and stays out of averages',
     evidence: 'Did you see evidence of learning?',
     optional: 'Optional',
     notes: 'Notes',
@@ -47,7 +47,7 @@ export const reflection = {
   autosave: {
     idle: 'Saves as you type',
     saved: 'Saved',
-    invalid: "Shorten the text that's over the limit to save it",
+    invalid: 'Too long to save. Keep each text to {{max, number}} characters.',
   },
   barriers: {
     title: 'Barriers',
@@ -70,7 +70,8 @@ export const reflection = {
     moreSegments: 'and {{count}} more',
     lowEngagement: {
       question: 'What would have made this time more relevant, or better pitched?',
-      observation: '{{lowRated}} of {{taught}} of teaching ({{percent}}%) was rated 1 or 2.',
+      observation:
+        'Engagement was rated 1 or 2 for {{percent}}% of the teaching time ({{lowRated}} of {{taught}}).',
       figures: '{{duration}}, rated {{rating}}',
     },
     unseenLearning: {
@@ -95,7 +96,7 @@ export const reflection = {
       figures: '{{duration}} of {{planned}} planned',
     },
     noAssessment: {
-      question: 'How will you, and they, know what has been learned?',
+      question: 'What would tell you, and them, what has been learned?',
       observation_one: 'The plan has {{minutes}} min in one segment, and no check of learning.',
       observation_other:
         'The plan has {{minutes}} min in {{count}} segments, and no check of learning.',
