@@ -11,7 +11,7 @@ const MAX_BUFFERED_LENGTH = 10_000_000;
 const formatSchema = z.object({ format: z.literal(BACKUP_FORMAT) });
 const newerVersionSchema = z.object({ formatVersion: z.int().gt(BACKUP_FORMAT_VERSION) });
 const envelopeSchema = z.object({
-  formatVersion: z.literal(BACKUP_FORMAT_VERSION),
+  formatVersion: z.int().positive(),
   lessons: z.array(z.object({})),
 });
 const lessonTitleSchema = lessonSchema.pick({ title: true });

@@ -12,8 +12,12 @@ function omitFields<Source extends object, Field extends keyof Source>(
   source: Source,
   ...fields: Field[]
 ): Omit<Source, Field> {
-  const entries = Object.entries(source).filter(([field]) => !fields.includes(field as Field));
-  return Object.fromEntries(entries) as Omit<Source, Field>;
+  const result: Partial<Source> = {};
+  const omittedFields: (keyof Source)[] = fields;
+  for (const field in source) {
+    if (!omittedFields.includes(field)) result[field] = source[field];
+  }
+  return result as Omit<Source, Field>;
 }
 
 function toBackupRun(run: TeachRun | null): BackupLesson['run'] {

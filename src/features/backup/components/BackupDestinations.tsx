@@ -1,8 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
 import Check from 'lucide-react-native/icons/check';
+import Eye from 'lucide-react-native/icons/eye';
 import FileText from 'lucide-react-native/icons/file-text';
 import FolderDown from 'lucide-react-native/icons/folder-down';
-import Lock from 'lucide-react-native/icons/lock';
 import Share from 'lucide-react-native/icons/share';
 import Share2 from 'lucide-react-native/icons/share-2';
 import type { ReactElement } from 'react';
@@ -75,7 +75,7 @@ export function BackupDestinations({ backup, onDone }: BackupDestinationsProps):
           ])}
         />
       </ListGroup>
-      <Hint icon={Lock} text={t('backup.create.privacyNote')} />
+      <Hint icon={Eye} text={t('backup.create.privacyNote')} />
       {saveMutation.isError && <ErrorNotice message={t('backup.create.saveFailed')} />}
       {hasDirectoryPicker && (
         <Button

@@ -2,7 +2,6 @@ import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking, StyleSheet, View } from 'react-native';
-import { useNotificationPermission } from '../hooks/useNotificationPermission';
 import type { SettingsGroupProps } from './SettingsGroupProps';
 import {
   Button,
@@ -13,6 +12,7 @@ import {
   Text,
   useAnnouncement,
 } from '@/design-system';
+import { useNotificationPermission } from '@/state/useNotificationPermission';
 
 /** The switch is on only if alerts can be delivered: the setting is on and the system permits it. */
 export function AlertsRow({ settings, onChange }: SettingsGroupProps): ReactElement {

@@ -18,15 +18,13 @@ export function ChimeGroup({ settings, onChange }: SettingsGroupProps): ReactEle
         onChange={(chimeOn) => onChange({ chimeOn })}
       />
       {settings.chimeOn && <ChimeSoundFields settings={settings} onChange={onChange} />}
-      {settings.chimeOn && (
-        <SwitchRow
-          icon={Hourglass}
-          title={t('settings.chimes.warning')}
-          description={t('settings.chimes.warningDescription')}
-          isOn={settings.warnChime}
-          onChange={(warnChime) => onChange({ warnChime })}
-        />
-      )}
+      <SwitchRow
+        icon={Hourglass}
+        title={t('settings.chimes.warning')}
+        description={t('settings.chimes.warningDescription')}
+        isOn={settings.warnChime}
+        onChange={(warnChime) => onChange({ warnChime })}
+      />
     </ListGroup>
   );
 }

@@ -1,3 +1,4 @@
+import { CommonActions } from '@react-navigation/native';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,7 +7,6 @@ import { useDeleteAllData } from '../hooks/useDeleteAllData';
 import { DeleteDialog } from '@/components/DeleteDialog';
 import { ErrorNotice, ListGroup, ListRow, Stack } from '@/design-system';
 import { useAppNavigation } from '@/state/navigation';
-import { CommonActions } from '@react-navigation/native';
 
 /** After a deletion, the tabs return to their first-launch state. */
 export function DeleteAllDataGroup(): ReactElement {

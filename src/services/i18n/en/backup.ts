@@ -30,7 +30,7 @@ export const backup = {
   },
   restore: {
     title: 'Restore from a backup',
-    description: 'Adds the lessons this device is missing',
+    description: 'Adds any missing lessons',
     introTitle: 'Bring your lessons back',
     introMessage:
       'Choose a Lesson Arc backup file. Missing lessons are added, and the ones already on this device stay exactly as they are.',
@@ -39,7 +39,7 @@ export const backup = {
     validating: 'Checking the backup',
     adding: 'Adding your lessons',
     doneTitle: 'Backup restored',
-    doneMessage: 'You can find them in the Lessons tab.',
+    doneMessage: 'Everything that was added is now in your Lessons tab.',
     nothingAddedTitle: 'Nothing to add',
     nothingAddedMessage: 'This backup has no lessons that this device is missing.',
     added_one: 'Lesson added',

@@ -1,6 +1,6 @@
 export const settings = {
   chimes: {
-    groupTitle: 'Chimes',
+    groupTitle: 'Sound',
     chimeOn: 'Chimes',
     chimeOnDescription: 'Mark each new segment, even in silent mode',
     volume: 'Volume',
@@ -19,7 +19,7 @@ export const settings = {
     waitForMeDescription:
       'Stay on a segment until you move on. Applies from the next lesson you start.',
     alerts: 'Locked-phone alerts',
-    alertsDescription: 'A notification at each new segment when the app is out of view',
+    alertsDescription: 'A notification at each new segment, outside the app',
     alertsBlocked:
       "Notifications are switched off for Lesson Arc in this device's settings. Allow them there to get alerts.",
     openDeviceSettings: 'Open device settings',
@@ -27,12 +27,12 @@ export const settings = {
   },
   appearance: {
     groupTitle: 'Appearance',
-    schemes: { system: 'Automatic', light: 'Light', dark: 'Dark' },
+    schemes: { system: 'Auto', light: 'Light', dark: 'Dark' },
   },
   appGroupTitle: 'This app',
   deleteAll: {
     title: 'Delete all data',
-    description: 'Every lesson and setting on this device',
+    description: 'Every lesson and setting',
     dialogTitle: 'Delete all data?',
     dialogMessage:
       "Every lesson goes, with its plan, timings, ratings, barriers and analyses, and your settings are reset. A lesson in progress stops. You can't undo this, except by restoring a backup file.",
@@ -44,13 +44,13 @@ export const settings = {
     title: 'About',
     rowTitle: 'About and attribution',
     version: 'Version {{version}}',
-    tagline: 'Plan, teach and reflect, one lesson at a time.',
+    tagline: 'Plan it. Teach it. Reflect on it.',
     privacyGroupTitle: 'Privacy',
     privacyTitle: 'Everything stays on this device',
     privacy:
       'Lesson Arc has no account, collects no data and sends nothing to any server, and its AI runs on the device too.',
     guidelinesGroupTitle: 'UDL Guidelines',
-    guidelinesTitle: 'Based on the CAST UDL Guidelines 3.0',
+    guidelinesTitle: 'Based on CAST UDL 3.0',
     guidelinesAuthorship:
       "The names of the principles, guidelines and checkpoints are CAST's. The descriptions and strategies are Lesson Arc's own.",
     creditsGroupTitle: 'Credits',
