@@ -98,6 +98,8 @@ it.each([
   '2 minutes before the end, give a warning.',
   'Note: 5 minutes is enough',
   'Sprint 50m',
+  'Last 2 minutes: pack up',
+  'Students read (2 min) in silence.',
   '30 seconds rest',
   '2 minutes thinking time',
   'Watch the clip (stop at 3 min)',
@@ -114,6 +116,8 @@ it.each([
 it.each([
   ['Starter (5 min): Fold a strip.', 'Fold a strip.'],
   ['Starter – 5 min – Fold a strip.', 'Fold a strip.'],
+  ['Starter (5 min) fold a strip', 'fold a strip'],
+  ['Starter\nGrouping: pairs\nTime: 5 min', 'Grouping: pairs'],
   ['Starter (5 min, pairs)', 'pairs'],
   ['Starter (pairs, 5 min)', 'pairs'],
   ['Starter 5 min (pairs)', '(pairs)'],
@@ -148,6 +152,7 @@ it.each([
   ],
   ['a list of sentences', 'Read for 10 minutes.\nWrite for 20 minutes.', 'Read=10; Write=20'],
   ['a sentence in a numbered list', '1. Hook (5 min)\n2. Read for 10 minutes', 'Hook=5; Read=10'],
+  ['ordinal words', 'First 5 minutes: Hook\nNext 20 minutes: Model', 'Hook=5; Model=20'],
   ['a plan on one line', 'Hook 5 min, Model 20 min; Quiz 5 min', 'Hook=5; Model=20; Quiz=5'],
   ['one cell a line, time first', 'Time\nActivity\n5 min\nHook\n20 min\nModel', 'Hook=5; Model=20'],
   [

@@ -24,6 +24,7 @@ it.each([
 
 it.each([
   ['3 hours', 120, 180],
+  ['1,000 min', 120, 1000],
   ['0 min', 1, 0],
   ['120 min', 120, null],
 ])('plans %s as %i minutes and flags %s', (duration, plannedMinutes, outOfRangeMinutes) => {

@@ -29,6 +29,7 @@ it.each([
   ['another number column', 'Group size,Stage,Time\n4,Hook,5\n2,Model,20'],
   ['another text column first', 'Class,Title,Minutes\n7B,Hook,5\n7B,Model,20'],
   ['an empty first column', '\tStage\tMinutes\n\tHook\t5\n\tModel\t20'],
+  ['notes in the time cells', 'Stage\tTime\nHook\t5 mins (max)\nModel\tLast 20 min'],
   ['numbered titles', 'Stage\tMinutes\n1. Hook\t5\n2. Model\t20'],
   ['a header in an unknown language', 'Vaihe\tKesto\nHook\t5 min\nModel\t20 min'],
   ['a repeated header', 'Stage,Minutes\nHook,5\nStage,Minutes\nModel,20'],
@@ -53,6 +54,8 @@ it.each([
   ],
   ['line breaks in Markdown', '| Stage | Time | Notes |\n| Hook | 5 | Ask<br>Wait |', 'Ask\nWait'],
   ['the further lines of a title cell', 'Stage\tTime\n"Hook\nAsk"\t5', 'Ask'],
+  ['a bullet between the rows', '1.\tHook\t5 min\n•\tAsk\n2.\tModel\t20 min', 'Ask'],
+  ['a note in the time cell', 'Stage\tTime\nHook\t5 min if needed', '5 min if needed'],
   ['merged cells', 'Stage\tTime\tNotes\nHook\t5\tAsk\n\t\tWait', 'Ask\nWait'],
   ['unquoted paragraphs', 'Stage\tTime\tNotes\nHook\t5\tAsk\nWait\nModel\t20\t', 'Ask\nWait'],
   [

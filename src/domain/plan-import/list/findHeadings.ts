@@ -3,6 +3,7 @@ import type { PlanLine } from '../text/planLines';
 import {
   DESCRIPTION_WORDS,
   isLessonField,
+  isSegmentField,
   isTimeLabel,
   isTotalLabel,
   TITLE_HEADER_WORDS,
@@ -80,7 +81,9 @@ function findTitleIndex(
       if ((lines[index]?.depth ?? Infinity) < lineAbove.depth) return index;
     }
   }
-  return timeIndex - 1;
+  let titleIndex = timeIndex - 1;
+  while (titleIndex > minIndex && isSegmentField(lines[titleIndex]?.content ?? '')) titleIndex -= 1;
+  return titleIndex;
 }
 
 /** Marks the "Duration" among the fields of a plan's header, which only its title may precede. */

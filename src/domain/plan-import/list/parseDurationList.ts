@@ -5,7 +5,7 @@ import { assemblePlan, type ListDraft } from './assemblePlan';
 import { findHeadings, type ScannedLine } from './findHeadings';
 import { splitTimedLine } from './splitTimedLine';
 
-const INLINE_LIST_SEPARATOR = /[;,] | ?[→；] ?| -> /;
+const INLINE_LIST_SEPARATOR = /[;,] | ?[→；] ?| (?:->|\/) /;
 
 function scanLine(line: PlanLine): ScannedLine {
   return { ...line, timing: splitTimedLine(line.content, findDurations(line.content)) };

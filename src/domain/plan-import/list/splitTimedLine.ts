@@ -40,6 +40,7 @@ const TRAILING_PUNCTUATION = new RegExp(
 );
 const ENDS_WITH_SEPARATOR = /(?:[-:;,|=@/·•→…⏰-⏳⌛\uFE0F]|\.\.) ?$/;
 const STARTS_WITH_SEPARATOR = /^\.? ?[)\]}]? ?[-:|=·•→]/;
+const ORDINAL_PREFIX = /^(?:first|next|last|final) $/i;
 const TITLES_ENDING_IN_PREPOSITION = /^(?:check|lead|sign|tune) in$/i;
 
 function trimStart(text: string): string {
@@ -86,10 +87,12 @@ function splitBracketedTime(before: string, after: string, openIndex: number): S
     hasLetter(noteBefore) &&
     !isTimeLabel(noteBefore) &&
     !ENDS_WITH_SEPARATOR.test(foldCharacters(before));
+  // "I do (10 min) model an answer" is a short title and a note, not a sentence.
+  const isNote = getWords(title).length <= 2 && !description.endsWith('.');
   const isInsideSentence =
     !STARTS_WITH_SEPARATOR.test(foldCharacters(afterBracket)) &&
     (continuesSentence(description) ||
-      (startsInLowerCase(description) && !startsInLowerCase(title)));
+      (startsInLowerCase(description) && !startsInLowerCase(title) && !isNote));
   if (isInsideNote || isInsideSentence || continuesSentence(trimStart(noteAfter))) return null;
 
   const notes = [isTimeLabel(noteBefore) ? '' : noteBefore, trimStart(noteAfter), description];
@@ -147,9 +150,13 @@ function splitAtTime(text: string, time: TimeMatch): Split | null {
     return isOffsetLabel ? splitLeadingTime(after, isAmbiguous) : splitLabelledTime('', after);
   }
   const foldedBefore = foldCharacters(before);
+  if (ORDINAL_PREFIX.test(before) && STARTS_WITH_SEPARATOR.test(foldCharacters(after))) {
+    const split = splitLeadingTime(after, isAmbiguous);
+    return split && { ...split, isTentative: true };
+  }
   const openIndex = foldedBefore.search(/[([{][^()[\]{}]{0,40}$/);
   if (openIndex !== -1) return splitBracketedTime(before, after, openIndex);
-  const labelIndex = foldedBefore.search(/(?:[|,;.]| -) [a-z ]{4,24}:? ?$/i);
+  const labelIndex = foldedBefore.search(/(?:[|,;.:]| -) [a-z ]{4,24}:? ?$/i);
   if (labelIndex !== -1 && isTimeLabel(before.slice(labelIndex))) {
     return splitLabelledTime(trimEnd(before.slice(0, labelIndex)), after);
   }

@@ -1,7 +1,13 @@
 import { getWords, hasLetter } from '../text/characters';
 import { isTotalLabel, TITLE_HEADER_WORDS } from '../text/planWords';
 import type { TableRow } from './readRows';
-import { type CellTime, getTimeHeaderKind, parseTimeCell, readTimeColumn } from './readTimeColumn';
+import {
+  type CellTime,
+  getTimeHeaderKind,
+  parseTimeCell,
+  readTimeColumn,
+  removeTimeNote,
+} from './readTimeColumn';
 
 export interface TableLayout {
   /** -1 if the table has no header row. */
@@ -31,7 +37,8 @@ function findHeaderIndex(rows: readonly TableRow[]): number {
   let headerIndex = -1;
   let timeColumnIndexes: number[] = [];
   for (const [rowIndex, { cells }] of rows.entries()) {
-    if (timeColumnIndexes.some((index) => parseTimeCell(cells[index] ?? ''))) return headerIndex;
+    if (timeColumnIndexes.some((index) => parseTimeCell(removeTimeNote(cells[index] ?? ''))))
+      return headerIndex;
     const firstCells = cells.slice(0, MAX_COLUMN_COUNT);
     const indexes = firstCells.flatMap((cell, index) => (getTimeHeaderKind(cell) ? index : []));
     if (indexes.length > 0 && cells.length > 1 && !firstCells.some(parseTimeCell)) {
@@ -48,9 +55,11 @@ function readColumns(rows: readonly TableRow[], headerIndex: number): Column[] {
   );
   const columnCount = bodyRows.reduce((count, cells) => Math.max(count, cells.length), 0);
   return Array.from({ length: Math.min(columnCount, MAX_COLUMN_COUNT) }, (_column, index) => {
-    const cells = bodyRows.map((rowCells) => rowCells[index] ?? '');
+    const header = rows[headerIndex]?.cells[index] ?? '';
+    const rawCells = bodyRows.map((rowCells) => rowCells[index] ?? '');
+    const cells = getTimeHeaderKind(header) ? rawCells.map(removeTimeNote) : rawCells;
     const times = cells.flatMap((cell) => parseTimeCell(cell) ?? []);
-    return { index, header: rows[headerIndex]?.cells[index] ?? '', cells, times };
+    return { index, header, cells, times };
   });
 }
 

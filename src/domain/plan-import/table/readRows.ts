@@ -37,7 +37,7 @@ export function readRows(text: string, delimiter: Delimiter): TableRow[] {
   return splitCells(text, delimiter)
     .map((cells) => ({
       cells: cells.map(cleanCell),
-      text: removeFormatting(cells.filter((cell) => cell.trim()).join(displayedDelimiter)),
+      text: removeFormatting(cells.filter((cell) => !isBlankOrRule(cell)).join(displayedDelimiter)),
     }))
     .filter(({ cells }) => cells.some(Boolean));
 }

@@ -58,6 +58,13 @@ export function parseTimeCell(cell: string): CellTime | null {
   return duration && { clockTime: clockTime ?? null, duration };
 }
 
+/** Returns the duration of a cell that has a note too ("5 min at most"), or else the cell. */
+export function removeTimeNote(cell: string): string {
+  if (cell.length > MAX_TIME_CELL_LENGTH || parseTimeCell(cell)) return cell;
+  const duration = findDurations(cell).find(({ certainty }) => certainty === 'certain');
+  return duration ? cell.slice(duration.startIndex, duration.endIndex) : cell;
+}
+
 /** Reads a spreadsheet's duration format: "0:05" and "1:30" are h:mm, and "5:00" is m:ss. */
 function convertToDuration(clockTime: TimeMatch): TimeMatch {
   const isStopwatch = clockTime.minutes >= 2 * MINUTES_PER_HOUR;

@@ -56,6 +56,10 @@ const LESSON_FIELD_WORDS = createWordSet(
   'age class course date grade group lesson level name period plan room school subject teacher',
   'title topic unit year',
 );
+const SEGMENT_FIELD_WORDS = createWordSet(
+  'aim description equipment goal grouping instructions interaction materials notes objective',
+  'procedure purpose resources',
+);
 const LABEL_QUALIFIERS = createWordSet(
   'allocated allocation allotted allowed approx approximate est estimated frame grand in needed of',
   'planned required suggested the',
@@ -86,8 +90,17 @@ export function isTotalLabel(text: string): boolean {
   );
 }
 
+function hasFieldLabel(text: string, labelWords: ReadonlySet<string>): boolean {
+  const words = getWords(text.slice(0, Math.max(text.search(/[:：]/), 0)));
+  return words.length > 0 && words.every((word) => labelWords.has(word));
+}
+
 /** True for a field of a plan's header, such as "Subject: Maths". */
 export function isLessonField(text: string): boolean {
-  const words = getWords(text.slice(0, Math.max(text.search(/[:：]/), 0)));
-  return words.length > 0 && words.every((word) => LESSON_FIELD_WORDS.has(word));
+  return hasFieldLabel(text, LESSON_FIELD_WORDS);
+}
+
+/** True for a field under a segment's title, such as "Materials: cards". */
+export function isSegmentField(text: string): boolean {
+  return hasFieldLabel(text, SEGMENT_FIELD_WORDS);
 }

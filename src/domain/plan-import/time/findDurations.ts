@@ -48,7 +48,7 @@ const NUMBER_WORDS = new Map(
   }),
 );
 
-const NUMBER = `(?:${WORD_START}${createAlternation([...NUMBER_WORDS.keys()])}(?=[ -]|h)|\\d{1,6}(?:[.,]\\d{1,3}|:[0-5]\\d)?(?!\\d))`;
+const NUMBER = `(?:${WORD_START}${createAlternation([...NUMBER_WORDS.keys()])}(?=[ -]|h)|\\d{1,12}(?:[.,]\\d{1,3}|:[0-5]\\d)?(?!\\d))`;
 const NUMBER_START = '(?<![a-z\\d]|\\d[.,:/])';
 const UNIT = `(${UNIT_PATTERN})${WORD_END}`;
 const ESTIMATE_WORD =
@@ -59,6 +59,7 @@ const AMOUNT = new RegExp(
   `(?:${NUMBER_START}|(?<=\\d ?x))(${NUMBER})\\+?(?:[ -]?${UNIT}(?:(?:\\.? |, | and )?(\\d{1,2})(?: ?${UNIT}|(?<=h\\d\\d|h \\d\\d(?=\\)|$))(?!\\d)))?)?`,
   'gi',
 );
+const THOUSANDS_SEPARATOR = /(?<=^[1-9]\d{0,2}),(?=\d{3}$)/;
 const RANGE_GAP = new RegExp(`^${RANGE_SEPARATOR}$`, 'i');
 const MULTIPLIER_PREFIX = /(?<![\w.])(\d{1,2}) ?[x×] ?$/i;
 const ESTIMATE_PREFIX = new RegExp(`(?:${WORD_START}${ESTIMATE_WORD}|[~±约約]) ?$`, 'i');
@@ -76,7 +77,10 @@ interface Amount {
 }
 
 function parseNumber(text: string): number {
-  const [whole = '', sixtieths = 0] = text.replace(',', '.').split(':');
+  const [whole = '', sixtieths = 0] = text
+    .replace(THOUSANDS_SEPARATOR, '')
+    .replace(',', '.')
+    .split(':');
   return (
     NUMBER_WORDS.get(text.toLowerCase()) ?? Number(whole) + Number(sixtieths) / MINUTES_PER_HOUR
   );
