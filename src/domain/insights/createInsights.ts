@@ -3,15 +3,9 @@ import type { Intent } from '../lesson';
 import { SECONDS_PER_MINUTE } from '../time';
 import { type Checkpoint, CHECKPOINTS } from '../udl';
 import { type EngagementTrend, getEngagementTrend } from './getEngagementTrend';
-import type {
-  Aggregate,
-  CheckpointSource,
-  CheckpointUsage,
-  InsightTotals,
-  IntentAggregate,
-} from './insightTotals';
+import type { CheckpointCount, CheckpointSource, InsightTotals } from './insightTotals';
 
-/** An average of fewer lessons is not shown, because it would describe a day and not a pattern. */
+/** The minimum sample size of a chart of averages. */
 export const MIN_LESSON_COUNT = 3;
 const MAX_RANKED_CHECKPOINT_COUNT = 5;
 
@@ -50,28 +44,32 @@ export interface Insights {
   checkpointRankings: Record<CheckpointSource, CheckpointRanking>;
 }
 
-function mergeAggregates(aggregates: readonly Aggregate[]): Aggregate {
+interface IntentSum {
+  intent: Intent | null;
+  sum: number;
+  segmentCount: number;
+}
+
+function getMean(intentSums: readonly IntentSum[], count: number): number | null {
+  return count === 0 ? null : sumBy(intentSums, ({ sum }) => sum) / count;
+}
+
+function createSample(intentSums: readonly IntentSum[], lessonCount: number): Sample {
   return {
-    sum: sumBy(aggregates, ({ sum }) => sum),
-    count: sumBy(aggregates, ({ count }) => count),
+    lessonCount,
+    segmentCount: sumBy(intentSums, ({ segmentCount }) => segmentCount),
+    isSufficient: lessonCount >= MIN_LESSON_COUNT,
   };
 }
 
-function getMean({ sum, count }: Aggregate): number | null {
-  return count === 0 ? null : sum / count;
-}
-
-function createSample(lessonCount: number, segmentCount: number): Sample {
-  return { lessonCount, segmentCount, isSufficient: lessonCount >= MIN_LESSON_COUNT };
-}
-
-function rankIntents(aggregates: readonly IntentAggregate[]): IntentMean[] {
-  return aggregates
-    .map(({ intent, sum, count }) => ({ intent, mean: sum / count, segmentCount: count }))
+function rankIntents(intentSums: readonly IntentSum[]): IntentMean[] {
+  return intentSums
+    .filter(({ segmentCount }) => segmentCount > 0)
+    .map(({ intent, sum, segmentCount }) => ({ intent, mean: sum / segmentCount, segmentCount }))
     .sort((a, b) => b.mean - a.mean || b.segmentCount - a.segmentCount);
 }
 
-function rankCheckpoints({ recordCount, counts }: CheckpointUsage): CheckpointRanking {
+function rankCheckpoints(counts: readonly CheckpointCount[]): CheckpointRanking {
   const countsById = new Map(counts.map(({ checkpointId, count }) => [checkpointId, count]));
   const entries = CHECKPOINTS.map((checkpoint) => ({
     checkpoint,
@@ -80,28 +78,34 @@ function rankCheckpoints({ recordCount, counts }: CheckpointUsage): CheckpointRa
     .filter(({ count }) => count > 0)
     .sort((a, b) => b.count - a.count)
     .slice(0, MAX_RANKED_CHECKPOINT_COUNT);
-  return { recordCount, entries };
+  return { recordCount: counts[0]?.recordCount ?? 0, entries };
 }
 
 export function createInsights(totals: InsightTotals): Insights {
-  const overrunMinutesByIntent = totals.overrunSecondsByIntent.map((aggregate) => ({
-    ...aggregate,
-    sum: aggregate.sum / SECONDS_PER_MINUTE,
+  const { lessonCounts, ratingsByDate, totalsByIntent, checkpointCounts } = totals;
+  const ratingSums = totalsByIntent.map(({ intent, ratingSum, ratingCount }) => ({
+    intent,
+    sum: ratingSum,
+    segmentCount: ratingCount,
   }));
-  const ratings = mergeAggregates(totals.ratingsByIntent);
-  const overrunMinutes = mergeAggregates(overrunMinutesByIntent);
+  const overrunMinuteSums = totalsByIntent.map(({ intent, overrunSeconds, timingCount }) => ({
+    intent,
+    sum: overrunSeconds / SECONDS_PER_MINUTE,
+    segmentCount: timingCount,
+  }));
+  const ratingSample = createSample(ratingSums, lessonCounts.rated);
   return {
-    taughtLessonCount: totals.taughtLessonCount,
-    meanRating: getMean(ratings),
-    meanOverrunMinutes: getMean({ sum: overrunMinutes.sum, count: totals.timedLessonCount }),
-    ratingSample: createSample(totals.ratedLessonCount, ratings.count),
-    timingSample: createSample(totals.timedLessonCount, overrunMinutes.count),
-    trend: getEngagementTrend(totals.ratingsByDate),
-    ratingByIntent: rankIntents(totals.ratingsByIntent),
-    overrunMinutesByIntent: rankIntents(overrunMinutesByIntent),
+    taughtLessonCount: lessonCounts.taught,
+    meanRating: getMean(ratingSums, ratingSample.segmentCount),
+    meanOverrunMinutes: getMean(overrunMinuteSums, lessonCounts.timed),
+    ratingSample,
+    timingSample: createSample(overrunMinuteSums, lessonCounts.timed),
+    trend: getEngagementTrend(ratingsByDate),
+    ratingByIntent: rankIntents(ratingSums),
+    overrunMinutesByIntent: rankIntents(overrunMinuteSums),
     checkpointRankings: {
-      barriers: rankCheckpoints(totals.checkpointUsage.barriers),
-      segments: rankCheckpoints(totals.checkpointUsage.segments),
+      barriers: rankCheckpoints(checkpointCounts.barriers),
+      segments: rankCheckpoints(checkpointCounts.segments),
     },
   };
 }

@@ -4,7 +4,7 @@ import { startOfQuarter } from 'date-fns/startOfQuarter';
 import { startOfYear } from 'date-fns/startOfYear';
 import { groupBy, sumBy } from '../collections';
 import { type CalendarDate, parseCalendarDate, toCalendarDate } from '../time';
-import type { DailyRatings } from './insightTotals';
+import type { DailyRatings, RatingTotals } from './insightTotals';
 
 /** Ten years of quarters, and the most that a 320 pt screen can show apart. */
 export const MAX_TREND_POINT_COUNT = 41;
@@ -36,7 +36,7 @@ export interface EngagementTrend {
   points: TrendPoint[];
 }
 
-interface DatedRatings extends Pick<DailyRatings, 'sum' | 'count'> {
+interface DatedRatings extends RatingTotals {
   date: Date;
 }
 
@@ -59,11 +59,11 @@ export function getEngagementTrend(ratingsByDate: readonly DailyRatings[]): Enga
   const spanMs = Math.max(...groups.keys()) - firstStartMs;
 
   const points = [...groups].map(([startMs, group]) => {
-    const ratingCount = sumBy(group, ({ count }) => count);
+    const ratingCount = sumBy(group, (day) => day.ratingCount);
     return {
       date: toCalendarDate(startMs),
       timeFraction: spanMs === 0 ? 0 : (startMs - firstStartMs) / spanMs,
-      meanRating: sumBy(group, ({ sum }) => sum) / ratingCount,
+      meanRating: sumBy(group, (day) => day.ratingSum) / ratingCount,
       ratingCount,
     };
   });

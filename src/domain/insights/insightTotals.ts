@@ -1,48 +1,47 @@
 import type { Intent } from '../lesson';
 import type { CalendarDate } from '../time';
 
-/** A sum and the number of values in it. Unlike a mean, it can be merged without bias. */
-export interface Aggregate {
-  sum: number;
-  count: number;
+export interface LessonCounts {
+  taught: number;
+  /** Taught lessons with at least one rating. */
+  rated: number;
+  /** Taught lessons with at least one timing. */
+  timed: number;
 }
 
-/** The ratings of the lessons on one date. */
-export interface DailyRatings extends Aggregate {
+/** A sum and a count, which unlike a mean can be merged without bias. */
+export interface RatingTotals {
+  ratingSum: number;
+  ratingCount: number;
+}
+
+export interface DailyRatings extends RatingTotals {
   date: CalendarDate;
 }
 
-/** One value for each segment of `intent`. */
-export interface IntentAggregate extends Aggregate {
+export interface IntentTotals extends RatingTotals {
   intent: Intent | null;
+  /** Actual minus planned time, summed over `timingCount` segments. */
+  overrunSeconds: number;
+  timingCount: number;
 }
 
-export interface CheckpointCount {
-  checkpointId: string;
-  count: number;
-}
-
-/** `barriers` are mapped to checkpoints in Reflect, and `segments` in the plan. */
+/** The records that can hold checkpoints. */
 export const CHECKPOINT_SOURCES = ['barriers', 'segments'] as const;
 export type CheckpointSource = (typeof CHECKPOINT_SOURCES)[number];
 
-export interface CheckpointUsage {
-  /** The number of barriers or segments that have at least one checkpoint. */
+/** `count` records hold the checkpoint, out of the `recordCount` that hold any. */
+export interface CheckpointCount {
+  checkpointId: string;
+  count: number;
   recordCount: number;
-  counts: CheckpointCount[];
 }
 
 /** What the database aggregates from the taught lessons of one class, or of all. */
 export interface InsightTotals {
-  taughtLessonCount: number;
-  /** Lessons with at least one rating. */
-  ratedLessonCount: number;
-  /** Lessons with at least one timing. */
-  timedLessonCount: number;
+  lessonCounts: LessonCounts;
   /** In ascending date order. */
   ratingsByDate: DailyRatings[];
-  ratingsByIntent: IntentAggregate[];
-  /** Actual minus planned time. */
-  overrunSecondsByIntent: IntentAggregate[];
-  checkpointUsage: Record<CheckpointSource, CheckpointUsage>;
+  totalsByIntent: IntentTotals[];
+  checkpointCounts: Record<CheckpointSource, CheckpointCount[]>;
 }

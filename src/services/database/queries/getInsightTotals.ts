@@ -1,59 +1,52 @@
 import type { SqlExecutor } from '../SqlConnection';
-import type {
-  CheckpointCount,
-  CheckpointSource,
-  CheckpointUsage,
-  DailyRatings,
-  InsightTotals,
-  IntentAggregate,
-} from '@/domain/insights';
+import type { CheckpointSource, InsightTotals, LessonCounts } from '@/domain/insights';
 import { SECONDS_PER_MINUTE } from '@/domain/time';
 
-/** Runs `statement` with the common table expression `taughtLessons (id, date)` in scope. */
-type SelectRows = <Row>(statement: string) => Promise<Row[]>;
+/*
+ * Each statement starts from `taughtLessons` and reads one lesson's rows together. `CROSS JOIN`
+ * fixes that order in SQLite, which keeps consecutive reads on the same database pages.
+ */
 
-const RATINGS = `taughtLessons
-  CROSS JOIN engagementRatings ON engagementRatings.lessonId = taughtLessons.id AND rating IS NOT NULL`;
+const LESSON_COUNTS_STATEMENT = `
+  SELECT count(*) AS taught,
+    total(EXISTS (
+      SELECT 1 FROM engagementRatings WHERE lessonId = taughtLessons.id AND rating IS NOT NULL
+    )) AS rated,
+    total(EXISTS (
+      SELECT 1 FROM teachRuns JOIN segmentTimings ON runId = teachRuns.id
+      WHERE lessonId = taughtLessons.id AND state = 'ended'
+    )) AS timed
+  FROM taughtLessons`;
+
+const RATINGS_BY_DATE_STATEMENT = `
+  SELECT date, sum(rating) AS ratingSum, count(*) AS ratingCount
+  FROM taughtLessons CROSS JOIN engagementRatings ON lessonId = taughtLessons.id
+  WHERE rating IS NOT NULL
+  GROUP BY date ORDER BY date`;
 
 /** A lesson that is being taught again also has an unfinished run, which is excluded. */
-const TIMINGS = `taughtLessons
-  CROSS JOIN teachRuns ON teachRuns.lessonId = taughtLessons.id AND state = 'ended'
-  CROSS JOIN segmentTimings ON runId = teachRuns.id`;
+const INTENT_TOTALS_STATEMENT = `
+  SELECT intent, total(rating) AS ratingSum, count(rating) AS ratingCount,
+    total(actualSeconds - segmentTimings.plannedMinutes * ${SECONDS_PER_MINUTE}) AS overrunSeconds,
+    count(actualSeconds) AS timingCount
+  FROM taughtLessons
+    CROSS JOIN teachRuns ON teachRuns.lessonId = taughtLessons.id AND state = 'ended'
+    CROSS JOIN segments ON segments.lessonId = taughtLessons.id
+    LEFT JOIN segmentTimings ON runId = teachRuns.id AND segmentTimings.segmentId = segments.id
+    LEFT JOIN engagementRatings
+      ON engagementRatings.lessonId = taughtLessons.id AND engagementRatings.segmentId = segments.id
+  GROUP BY intent`;
 
-async function selectCount(selectRows: SelectRows, statement: string): Promise<number> {
-  const [row] = await selectRows<{ count: number }>(statement);
-  return row?.count ?? 0;
-}
-
-function countLessons(selectRows: SelectRows, tables: string): Promise<number> {
-  return selectCount(selectRows, `SELECT count(DISTINCT taughtLessons.id) AS count FROM ${tables}`);
-}
-
-function sumByIntent(
-  selectRows: SelectRows,
-  tables: string,
-  valueExpression: string,
-): Promise<IntentAggregate[]> {
-  return selectRows(
-    `SELECT intent, sum(${valueExpression}) AS sum, count(*) AS count
-     FROM ${tables} CROSS JOIN segments ON segments.id = segmentId
-     GROUP BY intent`,
-  );
-}
-
-async function getCheckpointUsage(
-  selectRows: SelectRows,
-  source: CheckpointSource,
-): Promise<CheckpointUsage> {
-  const records = `taughtLessons
-    CROSS JOIN ${source} ON lessonId = taughtLessons.id AND checkpointIds <> '[]'`;
-  return {
-    recordCount: await selectCount(selectRows, `SELECT count(*) AS count FROM ${records}`),
-    counts: await selectRows<CheckpointCount>(
-      `SELECT value AS checkpointId, count(*) AS count
-       FROM ${records} CROSS JOIN json_each(checkpointIds) GROUP BY value`,
-    ),
-  };
+/** Equal lists are counted first, so that each distinct list is parsed once. */
+function createCheckpointStatement(source: CheckpointSource): string {
+  return `
+    SELECT value AS checkpointId, sum(listCount) AS count, totalCount AS recordCount
+    FROM (
+      SELECT checkpointIds, count(*) AS listCount, sum(count(*)) OVER () AS totalCount
+      FROM taughtLessons CROSS JOIN ${source} ON lessonId = taughtLessons.id
+      WHERE checkpointIds <> '[]' GROUP BY checkpointIds
+    ) CROSS JOIN json_each(checkpointIds)
+    GROUP BY value`;
 }
 
 /** Aggregates the taught lessons of `classKey`, or of every class if it is null. */
@@ -61,31 +54,24 @@ export async function getInsightTotals(
   sql: SqlExecutor,
   classKey: string | null,
 ): Promise<InsightTotals> {
-  const selectRows: SelectRows = (statement) =>
-    sql.getAllAsync(
-      `WITH taughtLessons AS (
-         SELECT id, date FROM lessons
-         WHERE status <> 'draft' ${classKey === null ? '' : 'AND classKey = ?'})
+  function selectRows<Row>(statement: string): Promise<Row[]> {
+    const classCondition = classKey === null ? '' : 'AND classKey = ?';
+    return sql.getAllAsync<Row>(
+      `WITH taughtLessons AS (SELECT id, date FROM lessons WHERE status <> 'draft' ${classCondition})
        ${statement}`,
       classKey === null ? [] : [classKey],
     );
+  }
 
+  const [lessonCounts] = await selectRows<LessonCounts>(LESSON_COUNTS_STATEMENT);
+  if (!lessonCounts) throw new Error('LESSON_COUNTS_STATEMENT must return one row, received none');
   return {
-    taughtLessonCount: await countLessons(selectRows, 'taughtLessons'),
-    ratedLessonCount: await countLessons(selectRows, RATINGS),
-    timedLessonCount: await countLessons(selectRows, TIMINGS),
-    ratingsByDate: await selectRows<DailyRatings>(
-      `SELECT date, sum(rating) AS sum, count(*) AS count FROM ${RATINGS} GROUP BY date ORDER BY date`,
-    ),
-    ratingsByIntent: await sumByIntent(selectRows, RATINGS, 'rating'),
-    overrunSecondsByIntent: await sumByIntent(
-      selectRows,
-      TIMINGS,
-      `actualSeconds - segmentTimings.plannedMinutes * ${SECONDS_PER_MINUTE}`,
-    ),
-    checkpointUsage: {
-      barriers: await getCheckpointUsage(selectRows, 'barriers'),
-      segments: await getCheckpointUsage(selectRows, 'segments'),
+    lessonCounts,
+    ratingsByDate: await selectRows(RATINGS_BY_DATE_STATEMENT),
+    totalsByIntent: await selectRows(INTENT_TOTALS_STATEMENT),
+    checkpointCounts: {
+      barriers: await selectRows(createCheckpointStatement('barriers')),
+      segments: await selectRows(createCheckpointStatement('segments')),
     },
   };
 }
