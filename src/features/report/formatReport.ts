@@ -62,10 +62,6 @@ function omitEmptyText<Item extends LabelledText>(items: readonly Item[]): Item[
   return items.filter(({ text }) => text !== '');
 }
 
-function formatActualTime(actualSeconds: number | null): string {
-  return actualSeconds === null ? i18n.t('common.notTimed') : formatActualMinutes(actualSeconds);
-}
-
 function formatEngagement({ rating, isSkipped }: ReportSegment): string {
   if (rating === null) return i18n.t(isSkipped ? 'common.notTaught' : 'common.notRated');
   return joinDetails([String(rating), i18n.t('common.rating', { returnObjects: true })[rating]]);
@@ -75,12 +71,15 @@ function formatStatistics({ statistics, barrierCount }: Report): Statistic[] {
   const { plannedMinutes, actualSeconds, averageRating } = statistics;
   return [
     { label: i18n.t('common.planned'), value: formatMinutes(plannedMinutes) },
-    { label: i18n.t('report.taught'), value: formatActualTime(actualSeconds) },
+    {
+      label: i18n.t('report.taught'),
+      value: actualSeconds === null ? i18n.t('report.noValue') : formatActualMinutes(actualSeconds),
+    },
     {
       label: i18n.t('report.engagement'),
       value:
         averageRating === null
-          ? i18n.t('common.notRated')
+          ? i18n.t('report.noValue')
           : i18n.t('report.averageRating', { rating: averageRating.toFixed(1) }),
     },
     { label: i18n.t('report.barrierCount', { count: barrierCount }), value: String(barrierCount) },
@@ -88,13 +87,13 @@ function formatStatistics({ statistics, barrierCount }: Report): Statistic[] {
 }
 
 function formatSegment(segment: ReportSegment): FormattedSegment {
-  const { id, title, intent, learningEvidence, note } = segment;
+  const { id, title, intent, actualSeconds, learningEvidence, note } = segment;
   return {
     id,
     title,
     intent,
     planned: formatMinutes(segment.plannedMinutes),
-    actual: formatActualTime(segment.actualSeconds),
+    actual: actualSeconds === null ? i18n.t('common.notTimed') : formatActualMinutes(actualSeconds),
     engagement: formatEngagement(segment),
     learningEvidence: learningEvidence ? i18n.t(`common.learningEvidence.${learningEvidence}`) : '',
     note,

@@ -16,7 +16,8 @@ export function CheckpointRankingCard({ rankings }: CheckpointRankingCardProps):
   const { colors } = useTheme();
   const [source, setSource] = useState<CheckpointSource>('barriers');
   const { recordCount, entries } = rankings[source];
-  const isEmpty = entries.length === 0;
+  const highestCount = entries[0]?.count ?? 0;
+  const isEmpty = highestCount === 0;
   return (
     <ChartCard
       title={t('insights.checkpoints.title')}
@@ -52,7 +53,7 @@ export function CheckpointRankingCard({ rankings }: CheckpointRankingCardProps):
               <Text variant="label">{countText}</Text>
             </Row>
             <Bar
-              fraction={count / recordCount}
+              fraction={count / highestCount}
               color={colors[PRINCIPLE_COLORS[checkpoint.principle]]}
             />
           </Stack>

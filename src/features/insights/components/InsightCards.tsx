@@ -16,6 +16,7 @@ export function InsightCards({ insights }: InsightCardsProps): ReactElement {
   const { t } = useTranslation();
   const { taughtLessonCount, meanRating, meanOverrunMinutes, ratingSample, timingSample } =
     insights;
+  const noValue = t('insights.statistics.noValue');
   const statistics = [
     {
       label: t('insights.statistics.lessons'),
@@ -23,11 +24,11 @@ export function InsightCards({ insights }: InsightCardsProps): ReactElement {
     },
     {
       label: t('insights.statistics.engagement'),
-      value: meanRating === null ? t('common.notRated') : formatMeanRating(meanRating),
+      value: meanRating === null ? noValue : formatMeanRating(meanRating),
     },
     {
       label: t('insights.statistics.overrun'),
-      value: meanOverrunMinutes === null ? t('common.notTimed') : formatOverrun(meanOverrunMinutes),
+      value: meanOverrunMinutes === null ? noValue : formatOverrun(meanOverrunMinutes),
     },
   ];
   return (

@@ -5,7 +5,6 @@ import { ChartCard } from './ChartCard';
 import { TooFewLessonsCard } from './TooFewLessonsCard';
 import { TrendChart } from './TrendChart';
 import { TrendFigures } from './TrendFigures';
-import { Row, Stack, Text } from '@/design-system';
 import type { EngagementTrend, Sample } from '@/domain/insights';
 
 interface TrendCardProps {
@@ -36,17 +35,7 @@ export function TrendCard({ trend, sample }: TrendCardProps): ReactElement {
   });
   return (
     <ChartCard title={title} description={description} sampleSize={formatSampleSize(sample)}>
-      <Stack aria-hidden>
-        <TrendChart points={trend.points} />
-        <Row gap="md" justify="space-between">
-          <Text variant="badge" color="textSecondary">
-            {firstPeriod}
-          </Text>
-          <Text variant="badge" color="textSecondary" align="right">
-            {lastPeriod}
-          </Text>
-        </Row>
-      </Stack>
+      <TrendChart points={trend.points} startLabel={firstPeriod} endLabel={lastPeriod} />
       <TrendFigures trend={trend} />
     </ChartCard>
   );

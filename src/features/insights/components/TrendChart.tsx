@@ -1,12 +1,15 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Circle, G, Line, Polygon, Polyline, Svg, Text as SvgText } from 'react-native-svg';
-import { applyOpacity, typography, useTheme } from '@/design-system';
+import { Row, Text, typography, useTheme } from '@/design-system';
 import type { TrendPoint } from '@/domain/insights';
 import { RATING_VALUES } from '@/domain/reflection';
 
 interface TrendChartProps {
   points: readonly TrendPoint[];
+  /** The labels at the two ends of the time axis. */
+  startLabel: string;
+  endLabel: string;
 }
 
 const CHART_HEIGHT = 156;
@@ -22,7 +25,7 @@ function getY(rating: number): number {
 }
 
 /** A decorative line chart on the whole rating scale. The caller provides the text. */
-export function TrendChart({ points }: TrendChartProps): ReactElement {
+export function TrendChart({ points, startLabel, endLabel }: TrendChartProps): ReactElement {
   const { colors } = useTheme();
   const [width, setWidth] = useState(0);
   const left = PLOT_INSETS.left;
@@ -36,12 +39,12 @@ export function TrendChart({ points }: TrendChartProps): ReactElement {
   const markers = points.length <= MAX_POINT_COUNT_WITH_MARKERS ? positions : positions.slice(-1);
 
   return (
-    <View
-      aria-hidden
-      style={styles.chart}
-      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-    >
-      <Svg width={width} height={CHART_HEIGHT} style={styles.drawing}>
+    <View aria-hidden onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+      <Svg width={width} height={CHART_HEIGHT}>
+        <Polygon
+          points={`${left},${bottom} ${linePoints} ${right},${bottom}`}
+          fill={colors.primaryContainer}
+        />
         {RATING_VALUES.map((rating) => (
           <G key={rating}>
             <Line x1={left} x2={right} y1={getY(rating)} y2={getY(rating)} stroke={colors.border} />
@@ -56,10 +59,6 @@ export function TrendChart({ points }: TrendChartProps): ReactElement {
             </SvgText>
           </G>
         ))}
-        <Polygon
-          points={`${left},${bottom} ${linePoints} ${right},${bottom}`}
-          fill={applyOpacity(colors.primary, 0.12)}
-        />
         <Polyline
           points={linePoints}
           fill="none"
@@ -80,11 +79,18 @@ export function TrendChart({ points }: TrendChartProps): ReactElement {
           />
         ))}
       </Svg>
+      <Row gap="md" justify="space-between" style={styles.timeAxis}>
+        <Text variant="badge" color="textSecondary">
+          {startLabel}
+        </Text>
+        <Text variant="badge" color="textSecondary" align="right">
+          {endLabel}
+        </Text>
+      </Row>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  chart: { height: CHART_HEIGHT },
-  drawing: { position: 'absolute' },
+  timeAxis: { paddingLeft: PLOT_INSETS.left, paddingRight: PLOT_INSETS.right },
 });

@@ -19,10 +19,10 @@ export function BarrierList({ title, barriers }: BarrierSection): ReactElement {
             {fields.map((field) => (
               <LabelledParagraph key={field.label} {...field} />
             ))}
-            {checkpoints.map((checkpoint) => (
-              <CheckpointLabel key={checkpoint.id} checkpoint={checkpoint} />
-            ))}
           </Stack>
+          {checkpoints.map((checkpoint) => (
+            <CheckpointLabel key={checkpoint.id} checkpoint={checkpoint} />
+          ))}
         </Fragment>
       ))}
     </Stack>

@@ -1,5 +1,4 @@
 import Check from 'lucide-react-native/icons/check';
-import FolderDown from 'lucide-react-native/icons/folder-down';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -32,7 +31,6 @@ export function ExportActions({ report }: ExportActionsProps): ReactElement {
       <Row gap="sm" wrap>
         <Button
           label={t('report.preview.save')}
-          icon={FolderDown}
           variant="secondary"
           isBusy={pendingAction === 'save'}
           onPress={() => exportReport('save')}

@@ -26,7 +26,7 @@ export function ReportPage({ report }: ReportPageProps): ReactElement {
         <Text variant="overline" color="primary">
           {t('report.title')}
         </Text>
-        <Row gap="md" justify="space-between">
+        <Row gap="md" align="flex-start" justify="space-between">
           <Text variant="heading" role="heading">
             {content.title}
           </Text>

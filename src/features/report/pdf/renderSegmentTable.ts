@@ -37,7 +37,7 @@ function renderSegment(segment: FormattedSegment, columns: readonly Column[]): M
             ${renderIntentTile(segment.intent)} ${renderText(segment.title)}
           </div>
         </th>
-        ${columns.map(({ getText }) => html`<td>${getText(segment) || i18n.t('report.noAnswer')}</td>`)}
+        ${columns.map(({ getText }) => html`<td>${getText(segment) || i18n.t('report.noValue')}</td>`)}
       </tr>
       ${segment.note !== '' && noteRow}
     </tbody>

@@ -38,12 +38,12 @@ export const REPORT_STYLESHEET = `
     text-transform: uppercase;
   }
 
-  header { display: flex; align-items: center; justify-content: space-between; gap: 24px; }
+  header { display: flex; align-items: flex-start; justify-content: space-between; gap: 24px; }
   header .overline { color: ${colors.primary}; font-size: 12px; }
   h1 { margin: 3px 0; font-size: 29px; line-height: 1.2; letter-spacing: -0.4px; }
   .details { color: ${colors.textSecondary}; font-size: 14.5px; }
   .details span + span::before { content: ' · '; }
-  .app-mark { flex: none; width: 72px; }
+  .app-mark { flex: none; width: 72px; margin-top: 16px; }
 
   .callouts { display: flex; gap: 12px; }
   .callout { flex: 1; padding: 12px 16px; border-radius: 16px; }
@@ -88,7 +88,7 @@ export const REPORT_STYLESHEET = `
   h3 { font-size: inherit; }
   article { margin-top: 4px; }
   article + article { margin-top: 10px; padding-top: 10px; border-top: 1px solid ${colors.border}; }
-  article p { margin-top: 2px; }
+  article p { margin-top: 3px; }
   li { display: flex; align-items: baseline; gap: 8px; margin-top: 5px; }
   .checkpoint-id {
     flex: none;
@@ -104,4 +104,5 @@ export const REPORT_STYLESHEET = `
     color: ${colors.textSecondary};
     font-size: 10.5px;
   }
+  table + footer { padding-top: 0; border-top: none; }
 `;

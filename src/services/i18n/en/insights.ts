@@ -2,9 +2,10 @@ export const insights = {
   title: 'Insights',
   loading: 'Loading insights',
   statistics: {
-    lessons: 'Lessons taught',
+    lessons: 'Lessons',
     engagement: 'Engagement',
     overrun: 'Average overrun',
+    noValue: '–',
   },
   total: '{{count, number}}',
   segmentCount_one: '{{count, number}} segment',
@@ -18,7 +19,7 @@ export const insights = {
   tooFew: {
     title: 'Too few lessons so far',
     message: 'Patterns appear here once you have taught {{minimum}} lessons.',
-    classMessage: 'Patterns appear here once you have taught this class {{minimum}} lessons.',
+    classMessage: 'Patterns appear here once you have taught {{minimum}} lessons to this class.',
     progress: '{{count}} of {{minimum}} taught',
     back: 'Back to lessons',
     showAll: 'Show all classes',
