@@ -1,3 +1,4 @@
+import { getHtmlText } from '../support/getHtmlText';
 import type {
   PdfSource,
   ReportExporter,
@@ -12,12 +13,7 @@ export class FakeReportExporter implements ReportExporter {
   savePdf = jest.fn(async (_fileUri: string): Promise<SaveResult> => 'saved');
   clearCache = jest.fn(async () => {});
 
-  /** Returns the text in the body of the last PDF, with tags removed and whitespace collapsed. */
   getLastPdfText() {
-    const [{ html }] = this.createPdf.mock.lastCall;
-    return html
-      .slice(html.indexOf('<body'))
-      .replace(/<[^>]*>/g, ' ')
-      .replace(/\s+/g, ' ');
+    return getHtmlText(this.createPdf.mock.lastCall[0].html);
   }
 }
