@@ -10,11 +10,11 @@ const QUERY_KEY = ['modelAvailability'];
 
 /**
  * Checks the model when the screen gains focus and when the app returns to the foreground, where
- * the model may have been switched on. A check that fails means unavailable.
+ * the model may have been switched on.
  */
 export function useModelAvailability(): ModelAvailability {
   const { localModel } = useServices();
-  const { data, isError, refetch } = useQuery({
+  const { data, refetch } = useQuery({
     queryKey: QUERY_KEY,
     queryFn: () => localModel.isAvailable(),
     gcTime: 0,
@@ -30,8 +30,8 @@ export function useModelAvailability(): ModelAvailability {
     }, [refetch]),
   );
 
-  if (isError || data === false) return 'unavailable';
-  return data ? 'available' : 'checking';
+  if (data === undefined) return 'checking';
+  return data ? 'available' : 'unavailable';
 }
 
 /** Returns a function to call when `generate` finds that the model is unavailable after all. */

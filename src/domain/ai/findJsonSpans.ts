@@ -1,3 +1,5 @@
+import { COMMENT, JSON_TOKEN } from './jsonTokens';
+
 /** A balanced object or array inside a longer text. */
 export interface JsonSpan {
   text: string;
@@ -5,7 +7,6 @@ export interface JsonSpan {
   followingText: string;
 }
 
-const COMMENT = String.raw`//[^\n]*(?:\n|$)|/\*[\s\S]*?\*/`;
 const GAP = String.raw`(?:\s|${COMMENT})*`;
 const SCALAR = String.raw`(?:-?\d[\d.eE+-]*|true|false|null|"(?:\\.|[^"\\])*"|'[^']*'|“[^”]*”)`;
 
@@ -16,21 +17,6 @@ const ARRAY_START =
   String.raw`(?:\[${GAP}(?:${SCALAR}${GAP},${GAP})*)+` +
   String.raw`(?:${OBJECT_START}|(?:${SCALAR}${GAP})?\]|(?:${SCALAR}\s*|"[^"]*|(?<=,\s*))$)`;
 
-/** A quote delimits a string only next to JSON punctuation, so apostrophes stay in the string. */
-function createStringPattern(openingQuote: string, closingQuote: string): string {
-  const start = String.raw`(?<=[{[,:/\n]\s*)${openingQuote}`;
-  const end = String.raw`${closingQuote}(?=\s*(?:[,:}\]\n]|/[/*]))`;
-  return String.raw`${start}(?:\\[\s\S]?|[^\\])*?(?:${end}|$)`;
-}
-
-const TOKEN = [
-  createStringPattern('"', '"'),
-  createStringPattern("'", "'"),
-  createStringPattern('“', '”'),
-  COMMENT,
-  String.raw`[{}[\]…]|\.\.\.`,
-].join('|');
-
 const CLOSING_BRACKETS: Record<string, string> = { '{': '}', '[': ']' };
 const ELLIPSES = ['...', '…'];
 /** A citation, "[1]", or a check box, "[ ]". */
@@ -40,7 +26,7 @@ const PROSE_MARKER = /^\[(?:\d+| )\]$/;
 function scanValue(text: string, startIndex: number): { endIndex: number; hasEllipsis: boolean } {
   const expectedBrackets: string[] = [];
   let hasEllipsis = false;
-  for (const { 0: token, index } of text.slice(startIndex).matchAll(new RegExp(TOKEN, 'g'))) {
+  for (const { 0: token, index } of text.slice(startIndex).matchAll(JSON_TOKEN)) {
     hasEllipsis ||= ELLIPSES.includes(token);
     const closingBracket = CLOSING_BRACKETS[token];
     if (closingBracket) expectedBrackets.push(closingBracket);

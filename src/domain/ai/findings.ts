@@ -1,5 +1,4 @@
 import { uniqueBy } from '../collections';
-import type { Segment } from '../lesson';
 import type { Barrier, BarrierContent } from '../reflection';
 import { getNameKey } from '../text';
 import type { Analysis, Finding } from './analysis';
@@ -23,18 +22,29 @@ export function removeDuplicateFindings(
   );
 }
 
+/** Returns the latest successful one of `analyses`, newest first, made at or after `sinceMs`. */
+export function findLatestAnalysis(
+  analyses: readonly Analysis[],
+  sinceMs = 0,
+): Analysis | undefined {
+  return analyses.find(
+    ({ modelStatus, createdAt }) => modelStatus === 'ok' && createdAt >= sinceMs,
+  );
+}
+
 export function countOpenFindings({ findings }: Analysis): number {
   return findings.filter(({ state }) => state === 'open').length;
 }
 
-/** Returns the barrier editor's initial values. `segment` is undefined if it has been deleted. */
-export function getBarrierDraft(
-  { explanation, suggestions }: Finding,
-  segment: Pick<Segment, 'id'> | undefined,
-): Partial<BarrierContent> {
+/** Returns the initial values of a barrier that is added from a finding. */
+export function getBarrierDraft({
+  explanation,
+  segmentId,
+  suggestions,
+}: Finding): Partial<BarrierContent> {
   return {
     description: explanation,
-    segmentId: segment?.id ?? null,
+    segmentId,
     solution: suggestions.map(({ strategy }) => strategy).join('\n'),
     checkpointIds: suggestions.map(({ checkpointId }) => checkpointId),
   };

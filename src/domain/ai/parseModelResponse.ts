@@ -1,5 +1,6 @@
 import { jsonrepair } from 'jsonrepair';
 import { findJsonSpans, type JsonSpan } from './findJsonSpans';
+import { normalizeQuotes } from './jsonTokens';
 
 /** A leading reasoning block. An unclosed one extends to the end of the response. */
 const REASONING_BLOCK = /^\s*<think>[\s\S]*?(?:<\/think>|$)/i;
@@ -31,6 +32,6 @@ export function parseModelResponse(responseText: string): unknown {
   try {
     return JSON.parse(span.text);
   } catch {
-    return JSON.parse(jsonrepair(span.text));
+    return JSON.parse(jsonrepair(normalizeQuotes(span.text)));
   }
 }

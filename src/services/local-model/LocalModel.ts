@@ -10,6 +10,7 @@ export interface GenerateOptions {
 export interface LocalModel {
   /** Shown in Settings. */
   readonly name: string;
+  /** Never rejects. */
   isAvailable(): Promise<boolean>;
   /** Rejects with `ModelUnavailableError` if the model turns out to be unavailable. */
   generate(prompt: string, options?: GenerateOptions): Promise<string>;

@@ -18,8 +18,13 @@ export class QueuedLocalModel implements LocalModel {
     this.name = model.name;
   }
 
-  isAvailable(): Promise<boolean> {
-    return this.model.isAvailable();
+  /** A native check that throws means unavailable. */
+  async isAvailable(): Promise<boolean> {
+    try {
+      return await this.model.isAvailable();
+    } catch {
+      return false;
+    }
   }
 
   async generate(prompt: string, options: GenerateOptions = {}): Promise<string> {

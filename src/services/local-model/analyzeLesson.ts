@@ -37,7 +37,7 @@ export async function analyzeLesson(
   document: LessonDocument,
   { signal, onProgress }: AnalysisOptions,
 ): Promise<AnalysisResult> {
-  const isAvailable = await model.isAvailable().catch(() => false);
+  const isAvailable = await model.isAvailable();
   throwIfAborted(signal);
   if (!isAvailable) return UNAVAILABLE_RESULT;
 

@@ -1,13 +1,14 @@
 import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAnalysisRun } from '../hooks/useAnalysisRun';
+import { AnalysisFallback } from './AnalysisFallback';
 import { AnalysisHistory } from './AnalysisHistory';
 import { AnalysisProgressView } from './AnalysisProgressView';
-import { AnalysisFallback } from './AnalysisFallback';
 import { FindingList } from './FindingList';
 import { OnDeviceBadge } from '@/components/OnDeviceBadge';
 import { ErrorState, Screen, ScreenScrollView, TopBar } from '@/design-system';
 import type { Analysis } from '@/domain/ai/analysis';
+import { findLatestAnalysis } from '@/domain/ai/findings';
 import type { LessonDocument } from '@/domain/lesson';
 import { useAppNavigation } from '@/state/navigation';
 
@@ -17,7 +18,7 @@ interface AnalysisFlowProps {
   analyses: readonly Analysis[];
 }
 
-/** Opens on the lesson's latest successful analysis, or starts its first. */
+/** Opens on the latest successful analysis since the lesson was taught, or starts one. */
 export function AnalysisFlow({ document, analyses }: AnalysisFlowProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
@@ -25,23 +26,25 @@ export function AnalysisFlow({ document, analyses }: AnalysisFlowProps): ReactEl
   const run = useAnalysisRun(document, setSelectedId);
   const analysis =
     analyses.find(({ id }) => id === selectedId) ??
-    analyses.find(({ modelStatus }) => modelStatus === 'ok');
+    findLatestAnalysis(analyses, document.run?.endedAt ?? 0);
 
-  const startFirstAnalysis = useEffectEvent(() => {
+  const startMissingAnalysis = useEffectEvent(() => {
     if (!analysis) run.start();
   });
-  useEffect(() => startFirstAnalysis(), []);
+  useEffect(() => startMissingAnalysis(), []);
 
   function handleCancel(): void {
     run.cancel();
-    if (!analysis) navigation.goBack();
+    const previousAnalysis = analysis ?? findLatestAnalysis(analyses);
+    if (previousAnalysis) setSelectedId(previousAnalysis.id);
+    else navigation.goBack();
   }
 
   function renderContent(): ReactElement | null {
     if (run.progress) {
       return (
         <AnalysisProgressView
-          lesson={document.lesson}
+          lessonTitle={document.lesson.title}
           progress={run.progress}
           canCancel={!run.isSaving}
           onCancel={handleCancel}

@@ -17,12 +17,10 @@ import {
   Stack,
   Text,
 } from '@/design-system';
-import type { Lesson } from '@/domain/lesson';
-import { joinDetails } from '@/services/i18n/formatters';
 import type { AnalysisProgress } from '@/services/local-model/analyzeLesson';
 
 interface AnalysisProgressViewProps {
-  lesson: Lesson;
+  lessonTitle: string;
   progress: AnalysisProgress;
   canCancel: boolean;
   onCancel: () => void;
@@ -36,7 +34,7 @@ const STATUS_TONES = {
 } satisfies Record<string, BadgeTone>;
 
 export function AnalysisProgressView({
-  lesson,
+  lessonTitle,
   progress: { segments, currentIndex, failedSegmentIds },
   canCancel,
   onCancel,
@@ -52,10 +50,7 @@ export function AnalysisProgressView({
     <>
       <ScreenScrollView>
         <Stack gap="xs">
-          <PageTitle
-            overline={joinDetails([lesson.className, lesson.title])}
-            title={t('analysis.progress.title')}
-          />
+          <PageTitle overline={lessonTitle} title={t('analysis.progress.title')} />
           <Text variant="caption" color="textSecondary">
             {t('analysis.progress.description')}
           </Text>

@@ -6,7 +6,6 @@ import { MutationErrorNotice } from '@/components/MutationErrorNotice';
 import { Badge, Button, Hint, Row, Stack, Text } from '@/design-system';
 import type { Finding } from '@/domain/ai/analysis';
 import { getBarrierDraft } from '@/domain/ai/findings';
-import type { Segment } from '@/domain/lesson';
 import { setFindingState } from '@/services/database/mutations/analysisMutations';
 import { useAppNavigation } from '@/state/navigation';
 import { useLessonMutation } from '@/state/useLessonMutation';
@@ -14,10 +13,9 @@ import { useLessonMutation } from '@/state/useLessonMutation';
 interface FindingActionsProps {
   lessonId: string;
   finding: Finding;
-  segment: Segment | undefined;
 }
 
-export function FindingActions({ lessonId, finding, segment }: FindingActionsProps): ReactElement {
+export function FindingActions({ lessonId, finding }: FindingActionsProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const stateMutation = useLessonMutation(setFindingState);
@@ -26,7 +24,7 @@ export function FindingActions({ lessonId, finding, segment }: FindingActionsPro
   function handleAddAsBarrier(): void {
     navigation.navigate('BarrierEditor', {
       lessonId,
-      draft: getBarrierDraft(finding, segment),
+      draft: getBarrierDraft(finding),
       finding: { id: finding.id, type: finding.type },
     });
   }

@@ -47,7 +47,7 @@ export function FindingCard({ lessonId, finding, segment }: FindingCardProps): R
         finding.suggestions.map((suggestion) => (
           <SuggestionCard key={suggestion.checkpointId} suggestion={suggestion} />
         ))}
-      <FindingActions lessonId={lessonId} finding={finding} segment={segment} />
+      <FindingActions lessonId={lessonId} finding={finding} />
     </Card>
   );
 }

@@ -10,6 +10,7 @@ import {
   ErrorNotice,
   Hint,
   PageTitle,
+  ScreenFooter,
   ScreenScrollView,
   Stack,
   useAnnouncement,
@@ -45,38 +46,43 @@ export function FindingList({
   useAnnouncement(title);
 
   return (
-    <ScreenScrollView>
-      <PageTitle overline={joinDetails([t('analysis.result.overline'), date])} title={title} />
-      {failedTitles.length > 0 && (
-        <ErrorNotice
-          message={t('analysis.result.failedSegments', { titles: failedTitles.join(', ') })}
+    <>
+      <ScreenScrollView>
+        <PageTitle overline={joinDetails([t('analysis.result.overline'), date])} title={title} />
+        {failedTitles.length > 0 && (
+          <ErrorNotice
+            message={t('analysis.result.failedSegments', { titles: failedTitles.join(', ') })}
+          />
+        )}
+        {hasFindings ? (
+          <Stack gap="md">
+            {analysis.findings.map((finding) => (
+              <FindingCard
+                key={finding.id}
+                lessonId={analysis.lessonId}
+                finding={finding}
+                segment={segments.find(({ id }) => id === finding.segmentId)}
+              />
+            ))}
+            <Hint icon={Sparkles} text={t('analysis.result.caution')} />
+          </Stack>
+        ) : (
+          <EmptyState
+            icon={SearchCheck}
+            title={t('analysis.result.noFindingsTitle')}
+            message={t('analysis.result.noFindingsMessage')}
+          />
+        )}
+      </ScreenScrollView>
+      <ScreenFooter>
+        <Button
+          isCompact
+          label={t('analysis.result.analyzeAgain')}
+          icon={RefreshCw}
+          variant="secondary"
+          onPress={onAnalyzeAgain}
         />
-      )}
-      {hasFindings ? (
-        <Stack gap="md">
-          {analysis.findings.map((finding) => (
-            <FindingCard
-              key={finding.id}
-              lessonId={analysis.lessonId}
-              finding={finding}
-              segment={segments.find(({ id }) => id === finding.segmentId)}
-            />
-          ))}
-          <Hint icon={Sparkles} text={t('analysis.result.caution')} />
-        </Stack>
-      ) : (
-        <EmptyState
-          icon={SearchCheck}
-          title={t('analysis.result.noFindingsTitle')}
-          message={t('analysis.result.noFindingsMessage')}
-        />
-      )}
-      <Button
-        label={t('analysis.result.analyzeAgain')}
-        icon={RefreshCw}
-        variant="secondary"
-        onPress={onAnalyzeAgain}
-      />
-    </ScreenScrollView>
+      </ScreenFooter>
+    </>
   );
 }

@@ -15,7 +15,6 @@ import {
 } from '@/design-system';
 import { DRAFT_MINUTES_RANGE, type DraftFormValues, type DraftInputs } from '@/domain/ai/draftForm';
 import type { LessonDetails } from '@/domain/lesson';
-import { joinDetails } from '@/services/i18n/formatters';
 
 interface DraftFormProps {
   control: Control<DraftFormValues, unknown, DraftInputs>;
@@ -35,10 +34,7 @@ export function DraftForm({
     <>
       <ScreenScrollView>
         <Stack gap="xs">
-          <PageTitle
-            overline={joinDetails([details.className, details.title])}
-            title={t('drafting.form.title')}
-          />
+          <PageTitle overline={details.title} title={t('drafting.form.title')} />
           <Text color="textSecondary">{t('drafting.form.introduction')}</Text>
         </Stack>
         <FormTextField

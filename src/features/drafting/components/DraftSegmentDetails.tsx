@@ -1,11 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { CheckpointLabel } from '@/components/CheckpointLabel';
 import { IntentChip } from '@/components/IntentChip';
-import { Row, spacing, Stack, Text } from '@/design-system';
+import { Badge, Row, Stack, Text } from '@/design-system';
 import type { SegmentContent } from '@/domain/lesson';
-import { getCheckpoints } from '@/domain/udl';
 
 interface DraftSegmentDetailsProps {
   segment: SegmentContent;
@@ -15,22 +12,20 @@ interface DraftSegmentDetailsProps {
 export function DraftSegmentDetails({ segment }: DraftSegmentDetailsProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <Stack gap="sm" style={styles.container}>
+    <Stack gap="sm">
       {segment.materials.length > 0 && (
         <Text variant="caption" color="textSecondary">
           {t('drafting.preview.materials', { materials: segment.materials.join(', ') })}
         </Text>
       )}
-      <Row>
+      <Row gap="sm" wrap>
         <IntentChip intent={segment.intent} />
+        {segment.checkpointIds.length > 0 && (
+          <Badge
+            label={t('drafting.preview.checkpoints', { ids: segment.checkpointIds.join(', ') })}
+          />
+        )}
       </Row>
-      {getCheckpoints(segment.checkpointIds).map((checkpoint) => (
-        <CheckpointLabel key={checkpoint.id} checkpoint={checkpoint} />
-      ))}
     </Stack>
   );
 }
-
-const styles = StyleSheet.create({
-  container: { paddingTop: spacing.xs },
-});

@@ -35,7 +35,7 @@ export const analysis = {
     accepted: 'Added as a barrier',
     acceptedHint: 'It will be in your report.',
   },
-  unavailableMessage: 'Quick checks need no AI. They look at your timings and ratings.',
+  unavailableMessage: 'You can still use the quick checks below, which need no AI.',
   failedTitle: "Couldn't analyse this lesson",
   failedMessage: 'The AI gave no answer that could be used. Your lesson has not changed.',
   saveFailedTitle: "Couldn't save the analysis",

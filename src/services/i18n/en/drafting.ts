@@ -13,9 +13,9 @@ export const drafting = {
   },
   preview: {
     title: 'Your draft is ready',
-    caution:
-      'Written by AI. Check the facts, and the safety of any practical, before you teach it.',
+    caution: 'Written by AI. Check facts and safety first.',
     materials: 'Materials: {{materials}}',
+    checkpoints: 'UDL {{ids}}',
     accept: 'Accept',
     regenerate: 'Regenerate',
   },
