@@ -86,6 +86,7 @@ it.each([
   ['Reading (pairs) 10 min', 'Reading (pairs)=10'],
   ['Total physical response (5 min)', 'Total physical response=5'],
   ['Check in 5 min', 'Check in=5'],
+  [`Fill in ${'.'.repeat(60)} here (5 min)`, `Fill in ${'.'.repeat(60)} here=5`],
   ['1984 (20 min)', '1984=20'],
 ])('separates the title of %j from its duration', (text, expectedSummary) => {
   expect(summarizePlan(text)).toBe(expectedSummary);

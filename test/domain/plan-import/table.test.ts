@@ -14,6 +14,7 @@ it.each([
     'start and end columns',
     'Start time;End time;Activity\n9:00 AM;9:05 AM;Hook\n9:05 AM;9:25 AM;Model',
   ],
+  ['the end column first', 'End,Start,Activity\n9:05,9:00,Hook\n9:25,9:05,Model'],
   ['start and end offsets', 'From,To,Task\n0,5,Hook\n5,25,Model'],
   [
     'a start and a duration column',
@@ -73,6 +74,10 @@ it('lists the title, untimed rows, total and footer as unused', () => {
   );
 
   expect(plan.unusedLines).toEqual(['Fractions', 'Homework | TBC', 'Total | 5', 'Bring rulers']);
+});
+
+it('reads equal values in a clock format as durations', () => {
+  expect(summarizePlan('Stage,Time\nHook,10:00\nModel,10:00')).toBe('Hook=10; Model=10');
 });
 
 it('finds no segments in a table of marks', () => {

@@ -35,9 +35,7 @@ const MAX_BARE_TITLE_WORD_COUNT = 6;
 
 const SEPARATORS = '- :;,|=@/·•→…。';
 const LEADING_PUNCTUATION = new RegExp(`^[${SEPARATORS}.!)\\]}]+`);
-const TRAILING_PUNCTUATION = new RegExp(
-  `(?:[${SEPARATORS}([{]|\\.{2,40}|[⏰-⏳⌛]\\uFE0F?){1,12}$`,
-);
+const TRAILING_PUNCTUATION = `${SEPARATORS}.([{⏰⏱⏲⏳⌛\uFE0F`;
 const ENDS_WITH_SEPARATOR = /(?:[-:;,|=@/·•→…⏰-⏳⌛\uFE0F]|\.\.) ?$/;
 const STARTS_WITH_SEPARATOR = /^\.? ?[)\]}]? ?[-:|=·•→]/;
 const ORDINAL_PREFIX = /^(?:first|next|last|final) $/i;
@@ -48,7 +46,12 @@ function trimStart(text: string): string {
 }
 
 function trimEnd(text: string): string {
-  return text.slice(0, TRAILING_PUNCTUATION.exec(foldCharacters(text))?.index);
+  const foldedText = foldCharacters(text);
+  let endIndex = text.length;
+  while (endIndex > 0 && TRAILING_PUNCTUATION.includes(foldedText.charAt(endIndex - 1))) {
+    endIndex -= 1;
+  }
+  return text.slice(0, endIndex);
 }
 
 function startsInLowerCase(text: string): boolean {

@@ -1,13 +1,9 @@
 import { getWords, hasLetter } from '../text/characters';
 import { isTotalLabel, TITLE_HEADER_WORDS } from '../text/planWords';
+import { getTimeHeaderKind } from './getTimeHeaderKind';
+import { type CellTime, parseTimeCell, removeTimeNote } from './parseTimeCell';
 import type { TableRow } from './readRows';
-import {
-  type CellTime,
-  getTimeHeaderKind,
-  parseTimeCell,
-  readTimeColumn,
-  removeTimeNote,
-} from './readTimeColumn';
+import { readTimeColumn } from './readTimeColumn';
 
 export interface TableLayout {
   /** -1 if the table has no header row. */
@@ -58,7 +54,7 @@ function readColumns(rows: readonly TableRow[], headerIndex: number): Column[] {
     const header = rows[headerIndex]?.cells[index] ?? '';
     const rawCells = bodyRows.map((rowCells) => rowCells[index] ?? '');
     const cells = getTimeHeaderKind(header) ? rawCells.map(removeTimeNote) : rawCells;
-    const times = cells.flatMap((cell) => parseTimeCell(cell) ?? []);
+    const times = cells.map(parseTimeCell).filter((time) => time !== null);
     return { index, header, cells, times };
   });
 }
@@ -101,6 +97,7 @@ function findTimeColumn(columns: readonly Column[], hasHeader: boolean): Column 
   const candidates = joinRangeColumns(columns).filter(
     (column) =>
       column.times.length > 0 &&
+      getTimeHeaderKind(column.header) !== 'end' &&
       (hasHeader ? getTimeHeaderKind(column.header) : !isRowNumberColumn(column)),
   );
   const getRank = (column: Column): number => {
@@ -134,7 +131,7 @@ export function findTableLayout(rows: readonly TableRow[]): TableLayout | null {
   const timeColumn = findTimeColumn(columns, headerIndex !== -1);
   if (!timeColumn) return null;
 
-  const rowMinutes = readTimeColumn(timeColumn.cells, timeColumn.header);
+  const rowMinutes = readTimeColumn(timeColumn.cells.map(parseTimeCell), timeColumn.header);
   const isNumeric = (column: Column): boolean =>
     column.index === timeColumn.index ||
     isRowNumberColumn(column) ||

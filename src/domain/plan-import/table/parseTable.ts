@@ -3,8 +3,8 @@ import { getWords } from '../text/characters';
 import { parseLines } from '../text/planLines';
 import { DESCRIPTION_WORDS, isTimeLabel, isTotalLabel } from '../text/planWords';
 import { findTableLayout, type TableLayout } from './findTableLayout';
+import { parseTimeCell } from './parseTimeCell';
 import { type Delimiter, DELIMITERS, readRows, type TableRow } from './readRows';
-import { parseTimeCell } from './readTimeColumn';
 
 export interface TableDraft extends PlanDraft, Pick<TableLayout, 'hasTimeEvidence'> {
   hasHeader: boolean;

@@ -4,6 +4,7 @@ import { normalizeDigits } from '../../text';
 const SPACED_LETTERS = 'a-z\\u00C0-\\u00D6\\u00D8-\\u00F6\\u00F8-\\u1FFF';
 const LETTER = new RegExp(`[${SPACED_LETTERS}\\u3040-\\uD7FF]`, 'i');
 const NON_LETTERS = new RegExp(`[^${SPACED_LETTERS}\\u3040-\\uD7FF]+`, 'i');
+const NON_ASCII = /[\u0080-\uFFFF]/;
 const FULL_WIDTH_AND_ARABIC_FORMS = /[\uFF01-\uFF5E\u0660-\u0669\u06F0-\u06F9]/g;
 
 export const WORD_START = `(?<![${SPACED_LETTERS}])`;
@@ -14,6 +15,7 @@ export const WORD_END = `(?![${SPACED_LETTERS}])`;
  * an index into the result is an index into `text`, whose own characters are the ones to output.
  */
 export function foldCharacters(text: string): string {
+  if (!NON_ASCII.test(text)) return text;
   return text
     .replace(FULL_WIDTH_AND_ARABIC_FORMS, normalizeDigits)
     .replace(/[\u2010-\u2015\u2212]/g, '-')

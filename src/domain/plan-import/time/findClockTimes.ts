@@ -26,7 +26,9 @@ function parseClockTime(text: string): number {
 
 /** Returns the clock times and clock ranges of a line whose whitespace is collapsed. */
 export function findClockTimes(line: string): TimeMatch[] {
-  return [...foldCharacters(line).matchAll(CLOCK_RANGE)].map((match) => {
+  const text = foldCharacters(line);
+  if (!/\d/.test(text)) return [];
+  return [...text.matchAll(CLOCK_RANGE)].map((match) => {
     const [matchedText, rangeStart, time = ''] = match;
     return {
       startIndex: match.index,

@@ -59,6 +59,8 @@ const AMOUNT = new RegExp(
   `(?:${NUMBER_START}|(?<=\\d ?x))(${NUMBER})\\+?(?:[ -]?${UNIT}(?:(?:\\.? |, | and )?(\\d{1,2})(?: ?${UNIT}|(?<=h\\d\\d|h \\d\\d(?=\\)|$))(?!\\d)))?)?`,
   'gi',
 );
+/** A cheap test that most lines without an amount fail: a number word needs an English unit. */
+const AMOUNT_HINT = /[\d¼½¾]|min|hour/i;
 const THOUSANDS_SEPARATOR = /(?<=^[1-9]\d{0,2}),(?=\d{3}$)/;
 const RANGE_GAP = new RegExp(`^${RANGE_SEPARATOR}$`, 'i');
 const MULTIPLIER_PREFIX = /(?<![\w.])(\d{1,2}) ?[x×] ?$/i;
@@ -91,6 +93,7 @@ function getUnitMinutes(unitWord: string | undefined): number {
 }
 
 function findAmounts(text: string): Amount[] {
+  if (!AMOUNT_HINT.test(text)) return [];
   const hasLowerCase = text !== text.toUpperCase();
   return [...text.matchAll(AMOUNT)].flatMap((match) => {
     const [matchedText, numberText = '', unitWord, extraNumber, extraUnitWord] = match;
