@@ -22,10 +22,7 @@ function LessonTotals({ lessonId }: StatisticsCardProps): ReactElement {
   const overrunMinutes = roundToMinutes(longestOverrunSeconds ?? 0);
   const timeStatistics: Statistic[] =
     actualSeconds === null
-      ? [
-          { label: t('common.planned'), value: formatMinutes(plannedMinutes) },
-          { label: t('reflection.statistics.taught'), value: t('common.notTimed') },
-        ]
+      ? [{ label: t('common.planned'), value: formatMinutes(plannedMinutes) }]
       : [
           { label: t('reflection.statistics.taught'), value: formatActualMinutes(actualSeconds) },
           {
@@ -61,5 +58,5 @@ export function StatisticsCard({ lessonId }: StatisticsCardProps): ReactElement 
 
 const styles = StyleSheet.create({
   // Uses the card's padding, so that three statistics fit on one line at 320 pt.
-  totals: { marginHorizontal: -spacing.md },
+  totals: { marginHorizontal: -spacing.sm },
 });
