@@ -1,4 +1,5 @@
-export const COMMENT = String.raw`//[^\n]*(?:\n|$)|/\*[\s\S]*?\*/`;
+/** Matches in one way only, so that repeating it cannot backtrack exponentially. */
+export const COMMENT = String.raw`//[^\n]*(?:\n|$)|/\*(?:[^*]|\*(?!/))*\*/`;
 
 /** What follows a comma between members or items, unlike a comma in a sentence. */
 const NEXT_MEMBER = String.raw`\s*(?:["'“{}[\]/\d.…-]|true\b|false\b|null\b|\w+\s*:)`;

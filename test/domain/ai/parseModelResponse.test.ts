@@ -93,6 +93,7 @@ describe('rejects', () => {
     ['an empty response', ''],
     ['a refusal', "I'm sorry, I can't help with that."],
     ['a refusal with brackets', 'I cannot plan [this topic] for {class} [1].'],
+    ['a comment repeated in a loop', `{ ${'/* more */ '.repeat(200)}and so on`],
     ['an adapter error', '[Error: BUSY]'],
     ['truncation after a complete inner object', '{"segments":[{"title":"Hook","minutes":5},{"ti'],
     ['truncation of a top-level array', '[{"title":"Hook","minutes":5},'],
