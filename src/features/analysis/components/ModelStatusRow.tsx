@@ -2,7 +2,7 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Badge, Hint, ListRow, spacing, Stack } from '@/design-system';
+import { Badge, ListRow, spacing, Stack, Text } from '@/design-system';
 import { useServices } from '@/services/ServicesContext';
 import { useModelAvailability } from '@/state/useModelAvailability';
 
@@ -13,18 +13,16 @@ export function ModelStatusRow(): ReactElement {
   const availability = useModelAvailability();
   return (
     <Stack style={styles.container}>
-      <ListRow
-        icon={Sparkles}
-        title={t('analysis.model.title')}
-        description={localModel.name}
-        trailing={
-          <Badge
-            tone={availability === 'available' ? 'success' : 'neutral'}
-            label={t(`analysis.model.status.${availability}`)}
-          />
-        }
-      />
-      <Hint text={t('analysis.model.supportedPhones')} />
+      <ListRow icon={Sparkles} title={t('analysis.model.title')} description={localModel.name} />
+      <Stack gap="sm" align="flex-start">
+        <Badge
+          tone={availability === 'available' ? 'success' : 'neutral'}
+          label={t(`analysis.model.status.${availability}`)}
+        />
+        <Text variant="caption" color="textSecondary">
+          {t('analysis.model.supportedPhones')}
+        </Text>
+      </Stack>
     </Stack>
   );
 }

@@ -5,7 +5,7 @@ export const analysis = {
     unavailable: "On-device AI isn't available on this device",
     status: { checking: 'Checking', available: 'Available', unavailable: 'Not available' },
     supportedPhones:
-      'AI needs an iPhone 15 Pro or later with iOS 26 and Apple Intelligence switched on, or a recent Android phone with Gemini Nano, such as a Pixel 9.',
+      'AI needs an iPhone 15 Pro or later with iOS\u00A026 and Apple Intelligence switched on, or a recent Android phone with Gemini Nano, such as a Pixel\u00A09.',
   },
   progress: {
     title: 'Analysing your lesson',
