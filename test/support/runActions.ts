@@ -1,11 +1,24 @@
 import { act, screen } from '@testing-library/react-native';
 import { AppState, type AppStateStatus } from 'react-native';
 import { launchAppOnLesson, TestApp } from './TestApp';
-import type { LessonOptions } from './factories';
+import { type LessonOptions, readLesson } from './factories';
 import { advanceTime, pressButton } from './userActions';
+import type { Settings } from '@/domain/settings';
+import { roundToMinutes } from '@/domain/time';
+import { updateSettings } from '@/services/database/mutations/settingsMutations';
 
-export const SECOND_MS = 1000;
-export const MINUTE_MS = 60_000;
+export { MINUTE_MS, SECOND_MS } from './runStates';
+
+afterEach(() => {
+  AppState.currentState = 'active';
+});
+
+export async function createAppWithSettings(settings: Partial<Settings>) {
+  const app = new TestApp();
+  await app.database.open();
+  await updateSettings(app.database, settings);
+  return app;
+}
 
 /** Launches the app and starts a lesson. `startedAtMs` is the instant at which the run began. */
 export async function launchAppOnRun(options: LessonOptions = {}, app = new TestApp()) {
@@ -36,6 +49,11 @@ export async function endLessonEarly() {
 
 export function getElapsedText() {
   return screen.getByRole('timer', { name: /^Elapsed time/ }).props.children;
+}
+
+export async function readActualMinutes(app: TestApp, lessonId: string) {
+  const { timings } = await readLesson(app.database, lessonId);
+  return timings.map(({ actualSeconds }) => roundToMinutes(actualSeconds));
 }
 
 export function getPlayedSounds(app: TestApp) {

@@ -15,8 +15,12 @@ function formatClock(totalSeconds: number): string {
   return `${String(minutes).padStart(2, '0')}:${String(seconds).padStart(2, '0')}`;
 }
 
+export function getElapsedSeconds(state: RunState, nowMs: number): number {
+  return Math.floor(getElapsedMs(state, nowMs) / MS_PER_SECOND);
+}
+
 export function formatElapsedTime(state: RunState, nowMs: number): string {
-  return formatClock(Math.floor(getElapsedMs(state, nowMs) / MS_PER_SECOND));
+  return formatClock(getElapsedSeconds(state, nowMs));
 }
 
 /** The current segment's time left, ready to draw. */

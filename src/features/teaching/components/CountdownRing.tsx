@@ -42,15 +42,17 @@ export function CountdownRing({
       aria-label={label}
       style={[styles.ring, { width: size, height: size }]}
     >
-      <Svg width={size} height={size} style={styles.arcs}>
-        <Circle {...circle} stroke={colors.surfaceMuted} />
-        <Circle
-          {...circle}
-          stroke={isPaused ? colors.textSecondary : runningColor}
-          strokeLinecap="round"
-          strokeDasharray={[circumference * arcFraction, circumference]}
-        />
-      </Svg>
+      <View style={styles.arcs}>
+        <Svg width={size} height={size}>
+          <Circle {...circle} stroke={colors.surfaceMuted} />
+          <Circle
+            {...circle}
+            stroke={isPaused ? colors.textSecondary : runningColor}
+            strokeLinecap="round"
+            strokeDasharray={[circumference * arcFraction, circumference]}
+          />
+        </Svg>
+      </View>
       {children}
     </View>
   );

@@ -2,6 +2,7 @@ import StickyNote from 'lucide-react-native/icons/sticky-note';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import type { LiveLayout } from '../hooks/useLiveLayout';
 import { formatPosition } from '../runText';
 import { ChimeFlash } from './ChimeFlash';
 import { SegmentCountdown } from './SegmentCountdown';
@@ -17,7 +18,7 @@ import { dispatchRunCommand } from '@/state/runStore';
 interface NowCardProps {
   state: RunState;
   segment: Segment;
-  ringSize: number;
+  layout: LiveLayout;
 }
 
 const EXTENSION_MINUTES = [1, 5];
@@ -28,7 +29,7 @@ function extendSegment(minutes: number): void {
 }
 
 /** The current segment. It holds nothing private, because Live teach can be mirrored. */
-export function NowCard({ state, segment, ringSize }: NowCardProps): ReactElement {
+export function NowCard({ state, segment, layout }: NowCardProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { id: segmentId, lessonId, title, intent, activity } = segment;
@@ -45,9 +46,9 @@ export function NowCard({ state, segment, ringSize }: NowCardProps): ReactElemen
             </Text>
             {intent && <IntentChip intent={intent} />}
           </Stack>
-          <SegmentCountdown state={state} intent={intent} size={ringSize} />
+          <SegmentCountdown state={state} intent={intent} size={layout.ringSize} />
         </Row>
-        {activity !== '' && <Text numberOfLines={3}>{activity}</Text>}
+        {activity !== '' && <Text numberOfLines={layout.activityLineCount}>{activity}</Text>}
       </SegmentTransition>
       <Row gap="sm" wrap>
         {EXTENSION_MINUTES.map((minutes) => (

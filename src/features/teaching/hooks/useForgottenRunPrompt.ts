@@ -6,10 +6,11 @@ import { useRunTitles } from './useRunTitles';
 import type { DialogAction } from '@/design-system';
 import {
   endRunAtPlannedEnd,
-  formatElapsedTime,
+  getElapsedSeconds,
   isRunForgotten,
   type LessonRun,
 } from '@/domain/run';
+import { formatActualMinutes } from '@/services/i18n/formatters';
 
 export interface Prompt {
   title: string;
@@ -27,8 +28,8 @@ export function useForgottenRunPrompt(
   const times = useRunClock((nowMs) =>
     isRunForgotten(state, nowMs)
       ? {
-          elapsed: formatElapsedTime(state, nowMs),
-          plannedEnd: formatElapsedTime(endRunAtPlannedEnd(state, nowMs), nowMs),
+          elapsed: formatActualMinutes(getElapsedSeconds(state, nowMs)),
+          planned: formatActualMinutes(getElapsedSeconds(endRunAtPlannedEnd(state, nowMs), nowMs)),
         }
       : null,
   );

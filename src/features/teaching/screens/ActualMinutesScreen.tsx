@@ -42,7 +42,7 @@ export function ActualMinutesScreen({ route }: RouteProps<'ActualMinutes'>): Rea
         label={t('teaching.actual.title')}
         range={ACTUAL_MINUTES_RANGE}
         stepMinutes={1}
-        presetMinutes={[plannedMinutes]}
+        presetMinutes={[]}
       />
     </EditorScreen>
   );

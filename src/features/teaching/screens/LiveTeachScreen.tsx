@@ -1,7 +1,7 @@
 import Cast from 'lucide-react-native/icons/cast';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ElapsedClock } from '../components/ElapsedClock';
 import { EndLessonButton } from '../components/EndLessonButton';
@@ -14,22 +14,12 @@ import { RunTimeline } from '../components/RunTimeline';
 import { SegmentDetailsButton } from '../components/SegmentDetailsButton';
 import { TransportControls } from '../components/TransportControls';
 import type { LiveScreenProps } from '../components/withActiveRun';
+import { useLiveLayout } from '../hooks/useLiveLayout';
 import { useScreenAwake } from '../hooks/useScreenAwake';
-import { Button, Screen, spacing, Stack, Text, TopBar, typography } from '@/design-system';
+import { Button, Screen, spacing, Stack, Text, TopBar } from '@/design-system';
 import { joinDetails } from '@/services/i18n/formatters';
 import { useAppNavigation } from '@/state/navigation';
 import { useLessonDocument } from '@/state/useLessonDocument';
-
-const DIMENSIONS = {
-  short: { clock: 52, timeline: 32, ring: 88, pauseButton: 58 },
-  regular: { clock: typography.clock.fontSize, timeline: 44, ring: 110, pauseButton: 76 },
-  tall: { clock: 140, timeline: 60, ring: 180, pauseButton: 92 },
-};
-
-function getDimensions(windowHeight: number): typeof DIMENSIONS.regular {
-  if (windowHeight < 760) return DIMENSIONS.short;
-  return windowHeight < 1000 ? DIMENSIONS.regular : DIMENSIONS.tall;
-}
 
 export function LiveTeachScreen({
   run,
@@ -40,12 +30,25 @@ export function LiveTeachScreen({
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const insets = useSafeAreaInsets();
-  const dimensions = getDimensions(useWindowDimensions().height);
+  const layout = useLiveLayout();
   const heading = useLessonDocument(run.lessonId, ({ lesson }) =>
     joinDetails([lesson.title, lesson.className]),
   );
   const { state } = run;
   useScreenAwake();
+
+  const overview = (
+    <Stack gap="md">
+      <Stack align="center">
+        <Text variant="overline" role="heading" color="textSecondary" numberOfLines={1}>
+          {heading}
+        </Text>
+        <ElapsedClock state={state} fontSize={layout.clockFontSize} />
+        <PaceBadge state={state} />
+      </Stack>
+      <RunTimeline state={state} segments={segments} height={layout.timelineHeight} />
+    </Stack>
+  );
 
   return (
     <Screen>
@@ -59,32 +62,34 @@ export function LiveTeachScreen({
           onPress={() => navigation.navigate('Projection')}
         />
       </TopBar>
-      <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
-        <Stack align="center">
-          <Text variant="overline" role="heading" color="textSecondary" numberOfLines={1}>
-            {heading}
-          </Text>
-          <ElapsedClock state={state} fontSize={dimensions.clock} />
-          <PaceBadge state={state} />
+      <Stack grow style={layout.hasSidePanel && styles.row}>
+        <ScrollView tabIndex={0} style={styles.cards} contentContainerStyle={styles.cardsContent}>
+          <NotificationOffer />
+          {!layout.hasSidePanel && overview}
+          <NowCard state={state} segment={currentSegment} layout={layout} />
+          <NextCard segment={nextSegment} />
+        </ScrollView>
+        <Stack
+          gap="xs"
+          style={[
+            layout.hasSidePanel ? styles.sidePanel : styles.footer,
+            { paddingBottom: Math.max(insets.bottom, spacing.xs) },
+          ]}
+        >
+          {layout.hasSidePanel && <Stack grow>{overview}</Stack>}
+          <RunSaveNotice />
+          <TransportControls state={state} size={layout.pauseButtonSize} />
+          <EndLessonButton run={run} />
         </Stack>
-        <RunTimeline state={state} segments={segments} height={dimensions.timeline} />
-        <NowCard state={state} segment={currentSegment} ringSize={dimensions.ring} />
-        <NextCard segment={nextSegment} />
-        <NotificationOffer />
-      </ScrollView>
-      <Stack
-        gap="xs"
-        style={[styles.footer, { paddingBottom: Math.max(insets.bottom, spacing.xs) }]}
-      >
-        <RunSaveNotice />
-        <TransportControls state={state} size={dimensions.pauseButton} />
-        <EndLessonButton run={run} />
       </Stack>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingBottom: spacing.sm },
-  footer: { paddingTop: spacing.xs, paddingHorizontal: spacing.gutter },
+  row: { flexDirection: 'row' },
+  cards: { flex: 1 },
+  cardsContent: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingBottom: spacing.sm },
+  footer: { paddingTop: spacing.sm, paddingHorizontal: spacing.gutter },
+  sidePanel: { width: 250, paddingRight: spacing.gutter },
 });

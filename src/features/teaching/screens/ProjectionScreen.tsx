@@ -53,7 +53,7 @@ export function ProjectionScreen({
         <Stack grow align="center" style={[isLandscape && styles.row, { gap: 24 * scale }]}>
           <ProjectionNow segment={currentSegment} scale={scale} />
           <ProjectionCountdown state={state} intent={currentSegment.intent} size={192 * scale} />
-          <View style={[styles.flashBounds, { inset: -8 * scale }]}>
+          <View style={[styles.flashBounds, { insetBlock: -6 * scale, insetInline: -18 * scale }]}>
             <ChimeFlash borderRadius={radii.featureCard * scale} />
           </View>
         </Stack>

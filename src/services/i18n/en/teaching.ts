@@ -68,7 +68,7 @@ export const teaching = {
   forgotten: {
     title: 'Did you leave the timer running?',
     message:
-      '“{{segment}}” is more than 30 minutes over. You can end “{{lesson}}” at {{plannedEnd}}, when that segment was due to finish, or keep all {{elapsed}}.',
+      '“{{segment}}” is more than 30 minutes over. Ending at its planned time records {{planned}} for “{{lesson}}”. Ending now records {{elapsed}}.',
     endAtPlannedEnd: 'End at planned time',
     endNow: 'End now',
   },

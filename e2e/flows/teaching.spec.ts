@@ -1,0 +1,36 @@
+import { expect, test } from '../support/fixtures';
+import { getButton, openPreview } from '../support/preview';
+
+test('ending a lesson that was started from the list opens Reflect', async ({ page }) => {
+  await openPreview(page, { samples: 'typical' });
+  await getButton(page, 'Start lesson').click();
+
+  await getButton(page, 'End lesson').click();
+  await page.getByRole('dialog').getByRole('button', { name: 'End lesson' }).click();
+
+  await expect(page.getByRole('heading', { name: 'Reflect', exact: true })).toBeInViewport();
+  await expect(page.getByRole('tab', { name: 'Reflect', selected: true })).toBeVisible();
+});
+
+test('a transition plays the bundled chime', async ({ page }) => {
+  await openPreview(page, { samples: 'typical' });
+  await getButton(page, 'Start lesson').click();
+  await expect(getButton(page, 'Pause')).toBeVisible();
+  const soundResponse = page.waitForResponse(/bell.*\.wav/);
+
+  await page.clock.fastForward('05:00');
+
+  expect((await soundResponse).ok()).toBe(true);
+  await expect(page.getByRole('heading', { name: 'How particles move' })).toBeVisible();
+});
+
+test('a long activity leaves NEXT on the projection', async ({ page }) => {
+  await page.setViewportSize({ width: 844, height: 390 });
+  await openPreview(page, { samples: 'extreme' });
+  await getButton(page, 'Start lesson').click();
+
+  await getButton(page, 'Project').click();
+
+  await expect(getButton(page, 'Show the Close button')).toBeVisible();
+  await expect(page.getByText('Register').filter({ visible: true })).toBeInViewport({ ratio: 1 });
+});
