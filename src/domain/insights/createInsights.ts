@@ -5,7 +5,7 @@ import { type Checkpoint, CHECKPOINTS } from '../udl';
 import { type EngagementTrend, getEngagementTrend } from './getEngagementTrend';
 import type { CheckpointCount, CheckpointSource, InsightTotals } from './insightTotals';
 
-/** The minimum sample size of a chart of averages. */
+/** The fewest lessons from which an average is shown. */
 export const MIN_LESSON_COUNT = 3;
 const MAX_RANKED_CHECKPOINT_COUNT = 5;
 
@@ -30,9 +30,9 @@ export interface CheckpointRanking {
 
 export interface Insights {
   taughtLessonCount: number;
-  /** Null if no segment is rated. */
+  /** Null if `ratingSample` is insufficient. */
   meanRating: number | null;
-  /** For each timed lesson, over the segments that its run reached. Null if none is timed. */
+  /** For each lesson, over the segments that its run reached. Null if `timingSample` is insufficient. */
   meanOverrunMinutes: number | null;
   ratingSample: Sample;
   timingSample: Sample;
@@ -50,8 +50,8 @@ interface IntentSum {
   segmentCount: number;
 }
 
-function getMean(intentSums: readonly IntentSum[], count: number): number | null {
-  return count === 0 ? null : sumBy(intentSums, ({ sum }) => sum) / count;
+function getMean(intentSums: readonly IntentSum[], count: number): number {
+  return sumBy(intentSums, ({ sum }) => sum) / count;
 }
 
 function createSample(intentSums: readonly IntentSum[], lessonCount: number): Sample {
@@ -94,12 +94,13 @@ export function createInsights(totals: InsightTotals): Insights {
     segmentCount: timingCount,
   }));
   const ratingSample = createSample(ratingSums, lessonCounts.rated);
+  const timingSample = createSample(overrunMinuteSums, lessonCounts.timed);
   return {
     taughtLessonCount: lessonCounts.taught,
-    meanRating: getMean(ratingSums, ratingSample.segmentCount),
-    meanOverrunMinutes: getMean(overrunMinuteSums, lessonCounts.timed),
+    meanRating: ratingSample.isSufficient ? getMean(ratingSums, ratingSample.segmentCount) : null,
+    meanOverrunMinutes: timingSample.isSufficient ? getMean(overrunMinuteSums, timingSample.lessonCount) : null,
     ratingSample,
-    timingSample: createSample(overrunMinuteSums, lessonCounts.timed),
+    timingSample,
     trend: getEngagementTrend(ratingsByDate),
     ratingByIntent: rankIntents(ratingSums),
     overrunMinutesByIntent: rankIntents(overrunMinuteSums),

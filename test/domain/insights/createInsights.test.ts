@@ -16,15 +16,19 @@ const totalsByIntent: IntentTotals[] = [
   { intent: 'reflect', ratingSum: 0, ratingCount: 0, overrunSeconds: 0, timingCount: 0 },
 ];
 
-it('has no means without ratings or timings', () => {
-  expect(createInsights(createTotals())).toMatchObject({
+it('has no means from two lessons', () => {
+  const totals = createTotals({ totalsByIntent, lessonCounts: { taught: 5, rated: 2, timed: 2 } });
+
+  expect(createInsights(totals)).toMatchObject({
     meanRating: null,
     meanOverrunMinutes: null,
   });
 });
 
 it('averages engagement over segments, not over intents', () => {
-  expect(createInsights(createTotals({ totalsByIntent })).meanRating).toBe(2.5);
+  const totals = createTotals({ totalsByIntent, lessonCounts: { taught: 3, rated: 3, timed: 0 } });
+
+  expect(createInsights(totals).meanRating).toBe(2.5);
 });
 
 it('averages the overrun over the timed lessons', () => {

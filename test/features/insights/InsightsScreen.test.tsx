@@ -66,6 +66,15 @@ it('counts the checkpoints in plans on request', async () => {
   expect(screen.getByRole('img', { name: /^2\.1 .*, 3 times$/ })).toBeOnTheScreen();
 });
 
+it('opens on the class that the lessons list is filtered by', async () => {
+  await launchApp(...createLessons(), { className: '8A', actualMinutes: [5] });
+  await pressByRole('radio', '8A');
+
+  await pressButton('Insights');
+
+  expect(await screen.findByRole('heading', { name: 'Insights · 8A' })).toBeOnTheScreen();
+});
+
 it('says that a class has too few lessons, and offers all classes', async () => {
   await launchAppOnInsights([...createLessons(), { className: '8A', actualMinutes: [5] }]);
 

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Circle, G, Line, Polygon, Polyline, Svg, Text as SvgText } from 'react-native-svg';
-import { Row, Text, typography, useTheme } from '@/design-system';
+import { applyOpacity, Row, Text, typography, useTheme } from '@/design-system';
 import type { TrendPoint } from '@/domain/insights';
 import { RATING_VALUES } from '@/domain/reflection';
 
@@ -16,6 +16,7 @@ const CHART_HEIGHT = 156;
 /** The space around the plot, for the axis labels and the markers on its edges. */
 const PLOT_INSETS = { top: 8, right: 6, bottom: 8, left: 22 };
 const MAX_POINT_COUNT_WITH_MARKERS = 20;
+const GRID_OPACITY = 0.3;
 const MIN_RATING = Math.min(...RATING_VALUES);
 const MAX_RATING = Math.max(...RATING_VALUES);
 
@@ -28,6 +29,7 @@ function getY(rating: number): number {
 export function TrendChart({ points, startLabel, endLabel }: TrendChartProps): ReactElement {
   const { colors } = useTheme();
   const [width, setWidth] = useState(0);
+  const gridColor = applyOpacity(colors.inputBorder, GRID_OPACITY);
   const left = PLOT_INSETS.left;
   const right = width - PLOT_INSETS.right;
   const bottom = getY(MIN_RATING);
@@ -47,7 +49,7 @@ export function TrendChart({ points, startLabel, endLabel }: TrendChartProps): R
         />
         {RATING_VALUES.map((rating) => (
           <G key={rating}>
-            <Line x1={left} x2={right} y1={getY(rating)} y2={getY(rating)} stroke={colors.border} />
+            <Line x1={left} x2={right} y1={getY(rating)} y2={getY(rating)} stroke={gridColor} />
             <SvgText
               x={0}
               y={getY(rating) + typography.badge.fontSize / 3}

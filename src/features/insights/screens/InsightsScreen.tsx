@@ -15,6 +15,7 @@ import {
   useTheme,
 } from '@/design-system';
 import { MIN_LESSON_COUNT } from '@/domain/insights';
+import { joinDetails } from '@/services/i18n/formatters';
 import { type RouteProps, useAppNavigation } from '@/state/navigation';
 import { useLessonNames } from '@/state/useLessonNames';
 
@@ -24,13 +25,14 @@ export function InsightsScreen({ route }: RouteProps<'Insights'>): ReactElement 
   const navigation = useAppNavigation();
   const classes = useLessonNames('className');
   const [classKey, setClassKey] = useState(route.params.classKey);
+  const className = classes.find(({ key }) => key === classKey)?.name ?? '';
   const query = useInsightsQuery(classKey);
   const insights = query.isError ? undefined : query.data;
   const hasEnoughLessons = insights && insights.taughtLessonCount >= MIN_LESSON_COUNT;
 
   return (
     <Screen>
-      <TopBar title={t('insights.title')} onExit={() => navigation.goBack()}>
+      <TopBar title={joinDetails([t('insights.title'), className])} onExit={() => navigation.goBack()}>
         {query.isFetching && (
           <ActivityIndicator aria-label={t('insights.loading')} color={colors.primary} />
         )}
