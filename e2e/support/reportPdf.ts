@@ -48,16 +48,3 @@ export async function printReport(page: Page, name: string) {
     requestedUrls,
   };
 }
-
-/** Returns false if the browser draws any character of `text` as the missing-glyph box. */
-export function hasGlyphs(page: Page, text: string) {
-  return page.evaluate((characters) => {
-    const unassignedCharacter = '\u{10FFFF}';
-    const [missingGlyphImage, ...images] = [unassignedCharacter, ...characters].map((character) => {
-      const canvas = document.createElement('canvas');
-      canvas.getContext('2d').fillText(character, 20, 20);
-      return canvas.toDataURL();
-    });
-    return !images.includes(missingGlyphImage);
-  }, text);
-}

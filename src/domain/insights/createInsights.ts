@@ -98,7 +98,9 @@ export function createInsights(totals: InsightTotals): Insights {
   return {
     taughtLessonCount: lessonCounts.taught,
     meanRating: ratingSample.isSufficient ? getMean(ratingSums, ratingSample.segmentCount) : null,
-    meanOverrunMinutes: timingSample.isSufficient ? getMean(overrunMinuteSums, timingSample.lessonCount) : null,
+    meanOverrunMinutes: timingSample.isSufficient
+      ? getMean(overrunMinuteSums, timingSample.lessonCount)
+      : null,
     ratingSample,
     timingSample,
     trend: getEngagementTrend(ratingsByDate),

@@ -1,20 +1,18 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatMeanRating, formatSampleSize } from '../formatters';
+import { MAX_RATING } from '../ratingRange';
 import { Bar } from './Bar';
 import { ChartCard } from './ChartCard';
 import { IntentRow } from './IntentRow';
 import { TooFewLessonsCard } from './TooFewLessonsCard';
 import { getIntentAppearance } from '@/components/intentAppearance';
 import type { IntentMean, Sample } from '@/domain/insights';
-import { RATING_VALUES } from '@/domain/reflection';
 
 interface EngagementByIntentCardProps {
   means: readonly IntentMean[];
   sample: Sample;
 }
-
-const MAX_RATING = Math.max(...RATING_VALUES);
 
 export function EngagementByIntentCard({
   means,

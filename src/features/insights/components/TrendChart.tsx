@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Circle, G, Line, Polygon, Polyline, Svg, Text as SvgText } from 'react-native-svg';
+import { MAX_RATING, MIN_RATING } from '../ratingRange';
 import { applyOpacity, Row, Text, typography, useTheme } from '@/design-system';
 import type { TrendPoint } from '@/domain/insights';
 import { RATING_VALUES } from '@/domain/reflection';
@@ -17,8 +18,6 @@ const CHART_HEIGHT = 156;
 const PLOT_INSETS = { top: 8, right: 6, bottom: 8, left: 22 };
 const MAX_POINT_COUNT_WITH_MARKERS = 20;
 const GRID_OPACITY = 0.3;
-const MIN_RATING = Math.min(...RATING_VALUES);
-const MAX_RATING = Math.max(...RATING_VALUES);
 
 function getY(rating: number): number {
   const plotHeight = CHART_HEIGHT - PLOT_INSETS.top - PLOT_INSETS.bottom;

@@ -32,7 +32,10 @@ export function InsightsScreen({ route }: RouteProps<'Insights'>): ReactElement 
 
   return (
     <Screen>
-      <TopBar title={joinDetails([t('insights.title'), className])} onExit={() => navigation.goBack()}>
+      <TopBar
+        title={joinDetails([t('insights.title'), className])}
+        onExit={() => navigation.goBack()}
+      >
         {query.isFetching && (
           <ActivityIndicator aria-label={t('insights.loading')} color={colors.primary} />
         )}
