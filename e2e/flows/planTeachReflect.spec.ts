@@ -1,6 +1,7 @@
 import { dragVertically } from '../support/gestures';
 import { expect, test } from '../support/fixtures';
 import { getButton, getTextbox, openLesson, openPreview } from '../support/preview';
+import { normalizePdfText, printReport } from '../support/reportPdf';
 
 const PLAN = [
   ['Starter', '5'],
@@ -34,5 +35,31 @@ test('a teacher plans, reorders, teaches, rates and exports a lesson', async ({ 
     await page.reload();
     await openLesson(page, 'Equivalent fractions');
     await expect(planRows).toHaveText([/^Mystery/, /^Starter/, /^Fraction/, /^Pair/, /^Exit/]);
+  });
+
+  await test.step('teach it, with one automatic transition', async () => {
+    await getButton(page, 'Start lesson').click();
+    await expect(page.getByText('Now · 1 of 5')).toBeVisible();
+    await page.clock.fastForward('05:00');
+    await expect(page.getByText('Now · 2 of 5')).toBeVisible();
+    for (const nextPosition of [3, 4, 5]) {
+      await page.clock.fastForward('03:00');
+      await getButton(page, 'Next segment').click();
+      await expect(page.getByText(`Now · ${nextPosition} of 5`)).toBeVisible();
+    }
+    await getButton(page, 'End lesson').click();
+    await expect(page.getByText('How engaged were they?')).toBeInViewport();
+  });
+
+  await test.step('rate each segment', async () => {
+    for (const [title] of PLAN) await page.getByRole('radio', { name: `${title}: 4,` }).click();
+    await expect(page.getByText('5 of 5', { exact: true })).toBeVisible();
+  });
+
+  await test.step('export the report', async () => {
+    await getButton(page, 'Export report').click();
+    const { text } = await printReport(page, 'full-flow');
+    expect(text).toContain(normalizePdfText('Mystery strip 5 min 5 min 4 · Engaged'));
+    expect(text).toContain(normalizePdfText('CAST (2024)'));
   });
 });
