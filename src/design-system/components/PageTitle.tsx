@@ -15,7 +15,7 @@ export function PageTitle({ overline, title, children }: PageTitleProps): ReactE
   return (
     <Row gap="sm" align="flex-end">
       <Stack grow>
-        <Text variant="overline" color="textSecondary">
+        <Text variant="overline" color="textSecondary" numberOfLines={2}>
           {overline}
         </Text>
         <Text variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title'} role="heading">

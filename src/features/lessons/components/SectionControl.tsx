@@ -4,9 +4,7 @@ import { StyleSheet } from 'react-native';
 import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 import { SegmentedControl, spacing, useTheme } from '@/design-system';
 import { LESSON_SECTIONS, type LessonSection } from '@/state/navigation';
-
-/** The list reserves this height below the title, because the control is drawn over the list. */
-export const SECTION_CONTROL_HEIGHT = 58;
+import { SECTION_CONTROL_HEIGHT } from '../sectionOffsets';
 
 interface SectionControlProps {
   section: LessonSection;

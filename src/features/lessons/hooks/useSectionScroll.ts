@@ -1,17 +1,8 @@
 import { type RefObject, useCallback, useEffect, useRef, useState } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
-import { SECTION_CONTROL_HEIGHT } from '../components/SectionControl';
 import type { SegmentListHandle } from '@/features/planning';
-import { LESSON_SECTIONS, type LessonSection } from '@/state/navigation';
-
-/** The measured heights from which the section offsets follow. */
-interface DocumentHeights {
-  viewport: number;
-  content: number;
-  title: number;
-  teach: number;
-  reflect: number;
-}
+import { type LessonSection, useAppNavigation } from '@/state/navigation';
+import { type DocumentHeights, getSectionAtOffset, getSectionOffset } from '../sectionOffsets';
 
 interface SectionScroll {
   listRef: RefObject<SegmentListHandle | null>;
@@ -20,54 +11,65 @@ interface SectionScroll {
   visibleSection: LessonSection;
   isTitleHidden: boolean;
   handleScroll: (offset: number) => void;
-  scrollToSection: (section: LessonSection) => void;
+  requestSection: (section: LessonSection) => void;
+  clearRequestedSection: () => void;
 }
 
-/** A section becomes the visible one when its top is this close to the section control. */
-const ACTIVATION_DISTANCE = 96;
+const INITIAL_HEIGHTS: DocumentHeights = {
+  viewport: 0,
+  content: 0,
+  title: 0,
+  teach: 0,
+  reflect: 0,
+};
 
-function getSectionOffset(section: LessonSection, heights: DocumentHeights): number {
-  if (section === 'plan') return 0;
-  const reflectOffset = heights.content - heights.reflect - SECTION_CONTROL_HEIGHT;
-  return section === 'reflect' ? reflectOffset : reflectOffset - heights.teach;
-}
-
-/** Keeps `requestedSection` at the top while the layout changes, and tracks the visible section. */
+/**
+ * Tracks the visible section. `requestedSection`, the route's `section` parameter, is kept at the
+ * top while the layout changes, until the teacher touches the list or leaves the screen.
+ */
 export function useSectionScroll(requestedSection: LessonSection | undefined): SectionScroll {
-  const listRef = useRef<SegmentListHandle>(null);
+  const navigation = useAppNavigation();
   const isMotionReduced = useReducedMotion();
-  const [heights, setHeights] = useState<DocumentHeights>({
-    viewport: 0,
-    content: 0,
-    title: 0,
-    teach: 0,
-    reflect: 0,
-  });
+  const listRef = useRef<SegmentListHandle>(null);
+  const heightsRef = useRef(INITIAL_HEIGHTS);
+  const [heights, setHeights] = useState(INITIAL_HEIGHTS);
   const [visibleSection, setVisibleSection] = useState<LessonSection>('plan');
   const [isTitleHidden, setIsTitleHidden] = useState(false);
 
   const setHeight = useCallback((part: keyof DocumentHeights, height: number) => {
-    setHeights((previousHeights) => ({ ...previousHeights, [part]: height }));
+    heightsRef.current = { ...heightsRef.current, [part]: height };
+    setHeights(heightsRef.current);
   }, []);
+
+  // draggable-flatlist keeps the first scroll callback that it receives, so this one reads a ref.
+  const handleScroll = useCallback((offset: number) => {
+    setVisibleSection(getSectionAtOffset(offset, heightsRef.current));
+    setIsTitleHidden(offset > 0 && offset >= heightsRef.current.title);
+  }, []);
+
+  const scrollToOffset = useCallback(
+    (offset: number) => listRef.current?.scrollToOffset({ offset, animated: !isMotionReduced }),
+    [isMotionReduced],
+  );
 
   const requestedOffset = requestedSection && getSectionOffset(requestedSection, heights);
   useEffect(() => {
-    if (requestedOffset === undefined) return;
-    listRef.current?.scrollToOffset({ offset: requestedOffset, animated: false });
-  }, [requestedOffset]);
+    if (requestedOffset !== undefined) scrollToOffset(requestedOffset);
+  }, [requestedOffset, scrollToOffset]);
 
-  function scrollToSection(section: LessonSection): void {
-    const offset = getSectionOffset(section, heights);
-    listRef.current?.scrollToOffset({ offset, animated: !isMotionReduced });
+  function requestSection(section: LessonSection): void {
+    if (section === requestedSection) scrollToOffset(getSectionOffset(section, heights));
+    else navigation.setParams({ section });
   }
 
-  function handleScroll(offset: number): void {
-    const reachedSections = LESSON_SECTIONS.filter(
-      (section) => offset > 0 && offset + ACTIVATION_DISTANCE >= getSectionOffset(section, heights),
-    );
-    setVisibleSection(reachedSections.at(-1) ?? 'plan');
-    setIsTitleHidden(offset > 0 && offset >= heights.title);
-  }
+  const clearRequestedSection = useCallback(() => {
+    if (requestedSection) navigation.setParams({ section: undefined });
+  }, [navigation, requestedSection]);
+
+  useEffect(
+    () => navigation.addListener('blur', clearRequestedSection),
+    [navigation, clearRequestedSection],
+  );
 
   return {
     listRef,
@@ -76,6 +78,7 @@ export function useSectionScroll(requestedSection: LessonSection | undefined): S
     visibleSection,
     isTitleHidden,
     handleScroll,
-    scrollToSection,
+    requestSection,
+    clearRequestedSection,
   };
 }

@@ -5,18 +5,18 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { LessonTitle } from '../components/LessonTitle';
 import { LessonTopBar } from '../components/LessonTopBar';
 import { PreviousStepCard } from '../components/PreviousStepCard';
-import { SECTION_CONTROL_HEIGHT, SectionControl } from '../components/SectionControl';
+import { SectionControl } from '../components/SectionControl';
 import { useSectionScroll } from '../hooks/useSectionScroll';
+import { SECTION_CONTROL_HEIGHT } from '../sectionOffsets';
 import { Screen, spacing, Stack } from '@/design-system';
 import { PlanActions, PlanTotal, SegmentList } from '@/features/planning';
 import { ReflectSection } from '@/features/reflection';
 import { RunBanner, TeachSection } from '@/features/teaching';
-import { type LessonSection, type RouteProps, useAppNavigation } from '@/state/navigation';
+import type { RouteProps } from '@/state/navigation';
 
 /** One list: its rows are the plan's segments, and its footer holds Teach and Reflect. */
 export function LessonDocumentScreen({ route }: RouteProps<'LessonDocument'>): ReactElement {
   const { lessonId, section: requestedSection } = route.params;
-  const navigation = useAppNavigation();
   const insets = useSafeAreaInsets();
   const [scrollOffset, setScrollOffset] = useState<SharedValue<number>>();
   const {
@@ -26,17 +26,9 @@ export function LessonDocumentScreen({ route }: RouteProps<'LessonDocument'>): R
     visibleSection,
     isTitleHidden,
     handleScroll,
-    scrollToSection,
+    requestSection,
+    clearRequestedSection,
   } = useSectionScroll(requestedSection);
-
-  function clearRequestedSection(): void {
-    if (requestedSection) navigation.setParams({ section: undefined });
-  }
-
-  function handleSectionChange(section: LessonSection): void {
-    clearRequestedSection();
-    scrollToSection(section);
-  }
 
   // The header and footer are memoised so that scrolling and measuring re-render no section.
   const header = useMemo(
@@ -93,7 +85,7 @@ export function LessonDocumentScreen({ route }: RouteProps<'LessonDocument'>): R
       >
         <SectionControl
           section={visibleSection}
-          onChange={handleSectionChange}
+          onChange={requestSection}
           titleHeight={heights.title}
           scrollOffset={scrollOffset}
         />
