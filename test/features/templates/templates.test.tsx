@@ -1,8 +1,9 @@
-import { screen } from '@testing-library/react-native';
-import { launchAppOnLesson } from '../../support/TestApp';
-import { readLesson } from '../../support/factories';
+import { act, screen } from '@testing-library/react-native';
+import { launchAppOnLesson, TestApp } from '../../support/TestApp';
+import { createSegments, readLesson } from '../../support/factories';
 import { getSegmentTitles } from '../../support/planActions';
-import { pressButton } from '../../support/userActions';
+import { fillField, pressButton } from '../../support/userActions';
+import { lessonsScreens } from '@/features/lessons';
 
 const INQUIRY_TITLES = ['Engage', 'Explore', 'Explain', 'Elaborate', 'Evaluate'];
 
@@ -51,4 +52,53 @@ it('reports a failed save and keeps the preview', async () => {
 
   expect(await screen.findByText(/^Couldn't add the template/)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Use this template' })).toBeEnabled();
+});
+
+it('creates a new lesson where on-device AI is unavailable', async () => {
+  const app = new TestApp();
+  app.localModel.mode = 'unavailable';
+  await app.launch();
+  await pressButton('Generate with AI');
+  await fillField('Title', 'Magnets');
+  await pressButton('Generate');
+  await pressButton('Use a template');
+  await pressButton(/^5E inquiry,/);
+
+  await pressButton('Use this template');
+
+  expect(await screen.findByRole('heading', { name: 'Magnets' })).toBeOnTheScreen();
+  expect(getSegmentTitles()).toEqual(INQUIRY_TITLES);
+});
+
+describe('for a lesson that has segments', () => {
+  async function previewOnStoredPlan(segmentCount: number) {
+    const segments = createSegments(...Array(segmentCount).fill(5));
+    const { lessonId } = await launchAppOnLesson({ segments });
+    const { navigation } = screen.UNSAFE_getByType(lessonsScreens.LessonDocument.screen).props;
+    act(() => navigation.navigate('Templates', { destination: { lessonId } }));
+    await pressButton(/^5E inquiry,/);
+  }
+
+  it('says that the template follows the stored segments', async () => {
+    await previewOnStoredPlan(2);
+
+    expect(
+      screen.getByText('These go after the 2 segments already in your plan.'),
+    ).toBeOnTheScreen();
+  });
+
+  it('appends the template to the stored segments', async () => {
+    await previewOnStoredPlan(1);
+
+    await pressButton('Use this template');
+
+    expect(getSegmentTitles()).toEqual(['Segment 1', ...INQUIRY_TITLES]);
+  });
+
+  it('refuses a template that would exceed the segment limit', async () => {
+    await previewOnStoredPlan(96);
+
+    expect(screen.getByText(/^A lesson can have up to 100 segments, so/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Use this template' })).toBeDisabled();
+  });
 });

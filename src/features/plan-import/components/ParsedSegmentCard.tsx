@@ -43,7 +43,10 @@ export const ParsedSegmentCard = memo(function ParsedSegmentCard({
       accessibilityHint={activity}
       onPress={() => onToggle(segment)}
     >
-      <Card background={isSelected ? 'surface' : 'surfaceMuted'}>
+      <Card
+        background={isSelected ? 'surface' : 'background'}
+        style={[styles.card, { borderColor: isSelected ? colors.surface : colors.border }]}
+      >
         <Row gap="md" align="flex-start">
           <SelectionMark isSelected={isSelected} />
           <Stack grow gap="xs" style={styles.content}>
@@ -77,7 +80,8 @@ export const ParsedSegmentCard = memo(function ParsedSegmentCard({
 });
 
 const styles = StyleSheet.create({
-  content: { paddingTop: 2 },
+  card: { borderWidth: 1.5 },
+  content: { paddingTop: 1 },
   minutes: { flexShrink: 0 },
   notice: { marginTop: spacing.xs, padding: spacing.sm, borderRadius: spacing.md },
 });

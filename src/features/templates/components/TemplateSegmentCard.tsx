@@ -1,11 +1,10 @@
-import EyeOff from 'lucide-react-native/icons/eye-off';
 import Paperclip from 'lucide-react-native/icons/paperclip';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { CheckpointLabel } from '@/components/CheckpointLabel';
 import { IntentTile } from '@/components/IntentTile';
-import { Card, Divider, Hint, Row, Stack, Text } from '@/design-system';
+import { Card, Hint, radii, Row, spacing, Stack, Text } from '@/design-system';
 import type { SegmentContent } from '@/domain/lesson';
 import { getCheckpoints } from '@/domain/udl';
 import { formatMinutes } from '@/services/i18n/formatters';
@@ -32,16 +31,18 @@ export function TemplateSegmentCard({ segment }: TemplateSegmentCardProps): Reac
         </Text>
       </Row>
       <Text>{activity}</Text>
-      <Stack gap="sm">
-        <Hint icon={EyeOff} text={t('templates.teacherNotes', { notes: teacherNotes })} />
-        {materials.length > 0 && (
-          <Hint
-            icon={Paperclip}
-            text={t('templates.materials', { materials: materials.join(', ') })}
-          />
-        )}
-      </Stack>
-      <Divider />
+      {materials.length > 0 && (
+        <Hint
+          icon={Paperclip}
+          text={t('templates.materials', { materials: materials.join(', ') })}
+        />
+      )}
+      <Card background="surfaceMuted" gap="xs" style={styles.notes}>
+        <Text variant="overline" color="textSecondary">
+          {t('templates.teacherNotes')}
+        </Text>
+        <Text variant="caption">{teacherNotes}</Text>
+      </Card>
       <Stack gap="xs">
         {getCheckpoints(segment.checkpointIds).map((checkpoint) => (
           <CheckpointLabel key={checkpoint.id} checkpoint={checkpoint} />
@@ -53,4 +54,5 @@ export function TemplateSegmentCard({ segment }: TemplateSegmentCardProps): Reac
 
 const styles = StyleSheet.create({
   minutes: { flexShrink: 0 },
+  notes: { padding: spacing.md, borderRadius: radii.input },
 });

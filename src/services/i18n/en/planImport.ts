@@ -25,10 +25,11 @@ export const planImport = {
     title: 'Check your plan',
     introduction: "Untick anything you don't want. Your class will see the activity text.",
     total: 'ticked, target {{target}}',
+    totalBar: 'Share of the target filled',
     tooLong:
       'Written as {{written, number}} min. It will be {{minutes}} min, the longest a segment can be.',
     tooShort:
-      'Written as less than a minute. It will be {{minutes}} min, the shortest a segment can be.',
+      'Written as under a minute. It will be {{minutes}} min, the shortest a segment can be.',
     titleSplit: 'The title was too long, so it carries on in the activity.',
     unusedCount_one: '{{count, number}} line not used, shown below',
     unusedCount_other: '{{count, number}} lines not used, shown below',

@@ -3,7 +3,7 @@ export const templates = {
   overline: 'Fitted to {{minutes}}',
   introduction: 'Pick a shape for your lesson. You can change every segment afterwards.',
   use: 'Use this template',
-  teacherNotes: 'Teacher notes: {{notes}}',
+  teacherNotes: 'Teacher notes',
   materials: 'Materials: {{materials}}',
   appendHint_one: 'These go after the segment already in your plan.',
   appendHint_other: 'These go after the {{count}} segments already in your plan.',
