@@ -1,3 +1,4 @@
+import { maxTime } from 'date-fns/constants';
 import { z } from 'zod';
 import { type IntegerRange, MAX_TEXT_LENGTH } from './limits';
 import { normalizeDigits, normalizeMultilineText, normalizeSingleLineText } from './text';
@@ -7,7 +8,7 @@ const MINUTES_PATTERN = /^(\d+) ?(?:m|mins?|minutes?|['’′])?\.?$/i;
 export const idSchema = z.string().min(1).max(64);
 
 /** Milliseconds since the Unix epoch. */
-export const timestampSchema = z.int().nonnegative();
+export const timestampSchema = z.int().nonnegative().max(maxTime);
 
 export const paragraphSchema = z
   .string()
