@@ -1,13 +1,18 @@
 import { readFileSync } from 'node:fs';
+import { TextDecoder as NodeTextDecoder } from 'node:util';
 import initSqlJs, { type Database as SqlJsDatabase, type SqlJsStatic } from 'sql.js/dist/sql-wasm';
 import type { SqlConnection, SqlValue } from '@/services/database/SqlConnection';
 
 let sqlEngine: SqlJsStatic;
 
 export async function loadSqlEngine() {
+  // sql.js creates its decoder now. Expo's JavaScript polyfill would dominate every query's time.
+  const expoTextDecoder = globalThis.TextDecoder;
+  globalThis.TextDecoder = NodeTextDecoder;
   sqlEngine = await initSqlJs({
     wasmBinary: readFileSync(require.resolve('sql.js/dist/sql-wasm.wasm')),
   });
+  globalThis.TextDecoder = expoTextDecoder;
 }
 
 export function isWriteStatement(source: string) {

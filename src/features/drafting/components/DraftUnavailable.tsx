@@ -31,14 +31,13 @@ export function DraftUnavailable({
           label={t(hasPlan ? 'drafting.unavailable.backToLesson' : 'lessons.form.createBlank')}
           onPress={onOpenLesson}
         />
-        {!hasPlan && (
-          <Button
-            label={t('planning.empty.template')}
-            icon={LayoutTemplate}
-            variant="secondary"
-            onPress={onUseTemplate}
-          />
-        )}
+
+        <Button
+          label={t('planning.empty.template')}
+          icon={LayoutTemplate}
+          variant="secondary"
+          onPress={onUseTemplate}
+        />
       </EmptyState>
       <Hint text={t('analysis.model.supportedPhones')} isCentered />
     </ScreenScrollView>

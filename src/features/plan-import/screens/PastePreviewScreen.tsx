@@ -2,7 +2,7 @@ import Info from 'lucide-react-native/icons/info';
 import { type ReactElement, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ParsedSegmentCard } from '../components/ParsedSegmentCard';
-import { SelectionTotal } from '../components/SelectionTotal';
+import { PlanTotalBar } from '@/components/PlanTotalBar';
 import { UnusedLines } from '../components/UnusedLines';
 import {
   Button,
@@ -82,7 +82,7 @@ export function PastePreviewScreen({ route }: RouteProps<'PastePreview'>): React
         {unusedCount > 0 && <UnusedLines lines={plan.unusedLines} />}
       </ScreenScrollView>
       <ScreenFooter>
-        <SelectionTotal
+        <PlanTotalBar
           totalMinutes={getTotalPlannedMinutes(selectedSegments)}
           targetMinutes={targetMinutes}
         />

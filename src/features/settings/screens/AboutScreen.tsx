@@ -56,7 +56,7 @@ export function AboutScreen(): ReactElement {
             />
             <Stack gap="sm" style={styles.attribution}>
               <Text variant="caption" color="textSecondary">
-                {t('settings.about.guidelinesAuthorship')}
+                {`${t('guidelines.attribution.authorship')} ${t('guidelines.attribution.terminology')}`}
               </Text>
               <Text variant="caption" weight="bold">
                 {t('common.castDisclaimer')}

@@ -24,8 +24,6 @@ export const planImport = {
     foundCount_other: '{{count}} segments found',
     title: 'Check your plan',
     introduction: "Untick anything you don't want. Your class will see the activity text.",
-    total: 'ticked, target {{target}}',
-    totalBar: 'Share of the target filled',
     tooLong:
       'Written as {{written, number}} min. It will be {{minutes}} min, the longest a segment can be.',
     tooShort:

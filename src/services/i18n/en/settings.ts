@@ -51,8 +51,6 @@ export const settings = {
       'Lesson Arc has no account, collects no data and sends nothing to any server, and its AI runs on the device too.',
     guidelinesGroupTitle: 'UDL Guidelines',
     guidelinesTitle: 'Based on CAST UDL 3.0',
-    guidelinesAuthorship:
-      "The names of the principles, guidelines and checkpoints are CAST's. The descriptions and strategies are Lesson Arc's own.",
     creditsGroupTitle: 'Credits',
     fontTitle: 'Nunito typeface',
     fontCredit: '© The Nunito Project Authors. SIL Open Font License 1.1.',
