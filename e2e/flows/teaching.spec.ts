@@ -1,4 +1,5 @@
 import { expect, test } from '../support/fixtures';
+import { setViewport } from '../support/viewport';
 import { getButton, openPreview } from '../support/preview';
 
 test('ending a lesson that was started from the list opens Reflect', async ({ page }) => {
@@ -25,7 +26,7 @@ test('a transition plays the bundled chime', async ({ page }) => {
 });
 
 test('a long activity leaves NEXT on the projection', async ({ page }) => {
-  await page.setViewportSize({ width: 844, height: 390 });
+  await setViewport(page, { width: 844, height: 390 });
   await openPreview(page, { samples: 'extreme' });
   await getButton(page, 'Start lesson').click();
 

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { captureScreen, OTHER_VIEWPORTS } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
+import { setViewport } from '../support/viewport';
 import {
   getButton,
   getTextbox,
@@ -36,7 +37,7 @@ async function openTeachSection(page: Page) {
 
 async function openProjection(page: Page) {
   await getButton(page, 'Project').click();
-  await page.setViewportSize(PHONE_LANDSCAPE);
+  await setViewport(page, PHONE_LANDSCAPE);
   await expect(getButton(page, 'Show the Close button')).toBeVisible();
 }
 

@@ -1,5 +1,6 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect, type Page, type ViewportSize } from '@playwright/test';
+import { setViewport } from './viewport';
 
 const OUTPUT_DIRECTORY = 'screenshots';
 const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
@@ -40,8 +41,8 @@ export async function captureScreen(page: Page, name: string, otherViewports: Vi
 
   const originalViewport = page.viewportSize();
   for (const viewport of otherViewports) {
-    await page.setViewportSize(viewport);
+    await setViewport(page, viewport);
     await saveScreenshot(page, `${name}.${viewport.width}`);
   }
-  await page.setViewportSize(originalViewport);
+  if (otherViewports.length > 0) await setViewport(page, originalViewport);
 }

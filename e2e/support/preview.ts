@@ -1,10 +1,12 @@
 import { expect, type Page } from '@playwright/test';
+import { setSafeArea } from './viewport';
 import type { DevOptions } from '../../dev/devOptions';
 
 const START_TIME = '2027-01-11T09:10:00Z';
 
 /** Opens a fresh install. The clock runs from `START_TIME`, and `page.clock` can move it. */
 export async function openPreview(page: Page, options: Partial<DevOptions> = {}) {
+  await setSafeArea(page, page.viewportSize());
   await page.clock.install({ time: START_TIME });
   await page.goto(`/?${new URLSearchParams(options)}`);
   await expect(page.getByRole('heading').first()).toBeVisible({ timeout: 60_000 });

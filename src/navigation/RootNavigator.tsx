@@ -57,16 +57,14 @@ const Stack = createNativeStackNavigator();
 export function RootNavigator(): ReactElement {
   const isMotionReduced = useReducedMotion();
   return (
-    <Stack.Navigator
-      screenOptions={{ headerShown: false, animation: isMotionReduced ? 'none' : 'default' }}
-    >
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
       {Object.entries(featureScreens).map(([name, { screen, options }]) => (
         <Stack.Screen
           key={name}
           name={name}
           component={screen as ComponentType}
-          options={options}
+          options={isMotionReduced ? { ...options, animation: 'none' } : options}
         />
       ))}
     </Stack.Navigator>

@@ -1,7 +1,8 @@
-import { Directory, type File } from 'expo-file-system';
+import { Directory, type File, FileMode } from 'expo-file-system';
 
 /** Code of expo-file-system's `PickerCancelledException` on Android. */
 const PICKER_CANCELLED_CODE = 'ERR_PICKER_CANCELLED';
+const BYTES_PER_CHUNK = 16 * 1024 * 1024;
 
 /** Opens the system directory picker. Resolves to null when the user cancels it. */
 async function pickDirectory(): Promise<Directory | null> {
@@ -12,6 +13,18 @@ async function pickDirectory(): Promise<Directory | null> {
       return null;
     }
     throw error;
+  }
+}
+
+/** Some storage providers cannot append, so a file of one chunk is written without appending. */
+function copyBytes(inputFile: File, outputFile: File): void {
+  const handle = inputFile.open(FileMode.ReadOnly);
+  try {
+    for (let offset = 0; offset < inputFile.size; offset += BYTES_PER_CHUNK) {
+      outputFile.write(handle.readBytes(BYTES_PER_CHUNK), { append: offset > 0 });
+    }
+  } finally {
+    handle.close();
   }
 }
 
@@ -27,13 +40,12 @@ export async function saveFileToDirectory(
   if (!outputDirectory) {
     return 'cancelled';
   }
-  const bytes = await file.bytes();
   // `createFile` gives a duplicate name a numeric suffix, whereas `file.copy` rejects or overwrites.
   const outputFile = outputDirectory.createFile(file.name, mimeType);
   try {
-    outputFile.write(bytes);
-    if (outputFile.size !== bytes.length) {
-      throw new Error(`outputFile.size must be ${bytes.length} bytes, received ${outputFile.size}`);
+    copyBytes(file, outputFile);
+    if (outputFile.size !== file.size) {
+      throw new Error(`outputFile.size must be ${file.size} bytes, received ${outputFile.size}`);
     }
   } catch (error) {
     outputFile.delete();

@@ -14,7 +14,8 @@ it('returns to the list after its lesson is deleted', async () => {
 });
 
 it('recovers from a failed read with Try again', async () => {
-  const app = await launchApp({ title: 'Fractions' });
+  // The list itself reads today's next lesson, for its Start button.
+  const app = await launchApp({ title: 'Fractions', date: '2027-01-04' });
   await screen.findByText('Fractions');
   app.connection.failReads();
   await pressButton(/^Fractions,/);

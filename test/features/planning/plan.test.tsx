@@ -27,6 +27,39 @@ it.each([
   expect(getSegmentTitles()).toEqual(expectedTitles);
 });
 
+describe('during a run', () => {
+  async function openRunningLesson() {
+    await launchAppOnLesson();
+    await pressButton('Start lesson');
+    await pressButton('Back');
+  }
+
+  it('shows why the plan is locked, in place of Add segment', async () => {
+    await openRunningLesson();
+
+    expect(screen.getByText(/^Order and minutes are locked/)).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Add segment' })).not.toBeOnTheScreen();
+  });
+
+  it('offers no move action', async () => {
+    await openRunningLesson();
+
+    expect(screen.getByRole('button', { name: /^Segment 2, 10 min/ })).toHaveProp(
+      'accessibilityActions',
+      [],
+    );
+  });
+
+  it("disables a segment's minutes", async () => {
+    await openRunningLesson();
+
+    await pressButton(/^Segment 2, 10 min/);
+
+    expect(screen.getByRole('button', { name: 'Add 1 minute' })).toBeDisabled();
+    expect(screen.getByLabelText('Minutes')).toHaveProp('readOnly', true);
+  });
+});
+
 describe('when a move cannot be saved', () => {
   async function failMove() {
     const { app } = await launchAppOnLesson();

@@ -23,6 +23,15 @@ it('copies the file to the picked directory', async () => {
   expect(await new File(outputDirectory, 'report.pdf').text()).toBe('content');
 });
 
+it('copies a file of more than one chunk', async () => {
+  const sizeBytes = 16 * 1024 * 1024 + 1;
+  sourceFile.write(new Uint8Array(sizeBytes));
+
+  await saveSourceFile();
+
+  expect(new File(outputDirectory, 'report.pdf').size).toBe(sizeBytes);
+});
+
 it('resolves when the picker is cancelled', async () => {
   const error = Object.assign(new Error('Cancelled'), { code: 'ERR_PICKER_CANCELLED' });
   jest.mocked(Directory.pickDirectoryAsync).mockRejectedValue(error);

@@ -1,6 +1,5 @@
 import type { LucideIconNode } from 'lucide-react-native';
 import { html, type Markup } from './html';
-import { INTENT_ICON_DATA } from './intentIconData';
 import { APP_MARK } from '@/components/appMarkGeometry';
 import { getIntentAppearance } from '@/components/intentAppearance';
 import { categoryColors, lightColors } from '@/design-system';
@@ -44,7 +43,7 @@ export function renderIntentTile(intent: Intent | null): Markup {
       role="img"
       aria-label="${i18n.t(`common.intent.${intentKey}`)}"
     >
-      ${INTENT_ICON_DATA[intentKey].node.map(renderIconNode)}
+      ${getIntentAppearance(intent).iconData.node.map(renderIconNode)}
     </svg>
   `;
 }

@@ -75,7 +75,7 @@ CREATE TABLE engagementRatings (
   learningEvidence TEXT CHECK (learningEvidence IN ('majority', 'minority', 'unchecked')),
   isSkipped INTEGER NOT NULL CHECK (isSkipped = 0 OR (isSkipped = 1 AND rating IS NULL))
 ) STRICT;
-CREATE INDEX engagementRatingsByLesson ON engagementRatings (lessonId);
+CREATE INDEX engagementRatingsByLesson ON engagementRatings (lessonId, segmentId, rating);
 
 CREATE TABLE barriers (
   id TEXT PRIMARY KEY NOT NULL,

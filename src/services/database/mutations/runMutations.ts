@@ -86,6 +86,9 @@ export function correctActualMinutes(
     if (!document.run || !outcome) {
       throw new Error(`lessonId ${lessonId} has no ended run or no segmentId ${segmentId}`);
     }
+    if (outcome.rating?.isSkipped) {
+      throw new Error(`segmentId ${segmentId} has isSkipped set, so it cannot have actualMinutes`);
+    }
     await timingTable.upsert(sql, [correctTiming(document.run, outcome, actualMinutes)]);
   });
 }

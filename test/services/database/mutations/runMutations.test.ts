@@ -94,6 +94,21 @@ describe('correctActualMinutes', () => {
     expect(await correctSegment(1, 9)).toMatchObject({ actualSeconds: 540, plannedMinutes: 10 });
   });
 
+  it('rejects a segment that is marked as not taught', async () => {
+    const { database, lessonId, segmentIds } = await createStoredLesson({
+      actualMinutes: [6],
+      ratings: [null, { isSkipped: true }],
+    });
+
+    const correction = correctActualMinutes(database, {
+      lessonId,
+      segmentId: segmentIds[1],
+      actualMinutes: 9,
+    });
+
+    await expect(correction).rejects.toThrow('has isSkipped set');
+  });
+
   it.each([-1, 1.5, 481])('rejects %d minutes', async (actualMinutes) => {
     await expect(correctSegment(0, actualMinutes)).rejects.toThrow();
   });

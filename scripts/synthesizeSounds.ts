@@ -1,15 +1,25 @@
-/* Writes the chimes in assets/sounds by additive synthesis. Run `node scripts/synthesizeSounds.mjs`. */
+/* Writes the chimes in assets/sounds by additive synthesis. */
 import { Buffer } from 'node:buffer';
 import { writeFileSync } from 'node:fs';
+import type { SoundName } from '@/services/audio/ChimePlayer';
 
 const SAMPLE_RATE_HZ = 44_100;
 const BYTES_PER_SAMPLE = 2;
 const MAX_SAMPLE_VALUE = 32_767;
 const FADE_OUT_SECONDS = 0.3;
-const OUTPUT_DIRECTORY = new URL('../assets/sounds/', import.meta.url);
+const OUTPUT_DIRECTORY = 'assets/sounds';
 
-/** A partial is a sine at `ratio` times the note's frequency, with an exponential decay. */
-const SOUNDS = {
+interface Sound {
+  durationSeconds: number;
+  /** From 0 to 1. */
+  peakAmplitude: number;
+  attackSeconds: number;
+  notes: { frequencyHz: number; startSeconds: number }[];
+  /** A partial is a sine at `ratio` times the note's frequency, with an exponential decay. */
+  partials: { ratio: number; gain: number; decaySeconds: number }[];
+}
+
+const SOUNDS: Record<SoundName, Sound> = {
   bell: {
     durationSeconds: 2.4,
     peakAmplitude: 0.85,
@@ -66,7 +76,10 @@ const SOUNDS = {
   },
 };
 
-function getAmplitude({ notes, partials, attackSeconds, durationSeconds }, timeSeconds) {
+function getAmplitude(
+  { notes, partials, attackSeconds, durationSeconds }: Sound,
+  timeSeconds: number,
+): number {
   let amplitude = 0;
   for (const { frequencyHz, startSeconds } of notes) {
     const noteSeconds = timeSeconds - startSeconds;
@@ -80,7 +93,7 @@ function getAmplitude({ notes, partials, attackSeconds, durationSeconds }, timeS
   return amplitude * Math.min(1, (durationSeconds - timeSeconds) / FADE_OUT_SECONDS);
 }
 
-function synthesizeSamples(sound) {
+function synthesizeSamples(sound: Sound): number[] {
   const sampleCount = Math.round(sound.durationSeconds * SAMPLE_RATE_HZ);
   const amplitudes = Array.from({ length: sampleCount }, (_, index) =>
     getAmplitude(sound, index / SAMPLE_RATE_HZ),
@@ -91,7 +104,7 @@ function synthesizeSamples(sound) {
 }
 
 /** Encodes 16-bit mono PCM, which both platforms accept as a notification sound. */
-function encodeWav(samples) {
+function encodeWav(samples: readonly number[]): Buffer {
   const headerByteCount = 44;
   const dataByteCount = samples.length * BYTES_PER_SAMPLE;
   const file = Buffer.alloc(headerByteCount + dataByteCount);
@@ -114,5 +127,5 @@ function encodeWav(samples) {
 }
 
 for (const [name, sound] of Object.entries(SOUNDS)) {
-  writeFileSync(new URL(`${name}.wav`, OUTPUT_DIRECTORY), encodeWav(synthesizeSamples(sound)));
+  writeFileSync(`${OUTPUT_DIRECTORY}/${name}.wav`, encodeWav(synthesizeSamples(sound)));
 }
