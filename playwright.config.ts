@@ -1,5 +1,5 @@
-import { findChromiumPath } from './scripts/findChromiumPath';
 import { defineConfig } from '@playwright/test';
+import { findChromiumPath } from './scripts/findChromiumPath';
 
 const port = Number(process.env.E2E_PORT ?? 8790);
 

@@ -1,6 +1,6 @@
 import { Database } from '@/services/database/Database';
-import type { SqlExecutor } from '@/services/database/SqlConnection';
 import { openDeviceConnection } from '@/services/database/openDeviceConnection';
+import type { SqlExecutor } from '@/services/database/SqlConnection';
 import { type DevOptions, getDevOptions } from './devOptions';
 import { loadSampleLessons } from './samples/loadSampleLessons';
 

@@ -4,12 +4,12 @@ import { DeviceDatePicker } from '@/components/DeviceDatePicker';
 import { DeviceBackupFileStore } from '@/services/files/DeviceBackupFileStore';
 import { DeviceReportExporter } from '@/services/report-export/DeviceReportExporter';
 import { Platform } from 'react-native';
-import { DevDatabase } from './DevDatabase';
 import { BrowserBackupFileStore } from './browser/BrowserBackupFileStore';
 import { BrowserDatePicker } from './browser/BrowserDatePicker';
 import { BrowserReportExporter } from './browser/BrowserReportExporter';
 import { prepareBrowser } from './browser/prepareBrowser';
 import { createDevRunServices } from './createDevRunServices';
+import { DevDatabase } from './DevDatabase';
 import { getDevOptions } from './devOptions';
 import { FakeLocalModel } from './fakes/FakeLocalModel';
 

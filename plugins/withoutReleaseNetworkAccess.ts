@@ -1,6 +1,6 @@
-import { type ConfigPlugin, withDangerousMod } from 'expo/config-plugins';
 import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
+import { type ConfigPlugin, withDangerousMod } from 'expo/config-plugins';
 
 const RELEASE_MANIFEST = `<manifest xmlns:android="http://schemas.android.com/apk/res/android"
     xmlns:tools="http://schemas.android.com/tools">

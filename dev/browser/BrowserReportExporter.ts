@@ -1,14 +1,14 @@
-import type {
-  PdfSource,
-  ReportExporter,
-  SaveResult,
-} from '@/services/report-export/ReportExporter';
 import {
   appendStyleRules,
   createFontFaceRules,
   createPageRule,
   getDevicePaperSize,
 } from '@/services/report-export/printStyles';
+import type {
+  PdfSource,
+  ReportExporter,
+  SaveResult,
+} from '@/services/report-export/ReportExporter';
 import { Asset } from 'expo-asset';
 import { getDevOptions } from '../devOptions';
 

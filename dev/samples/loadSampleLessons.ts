@@ -3,8 +3,8 @@ import { toCalendarDate } from '@/domain/time';
 import type { Database } from '@/services/database/Database';
 import { lessonTable } from '@/services/database/repositories/lessonRepository';
 import { addDays } from 'date-fns/addDays';
-import type { SampleLesson } from './SampleLesson';
 import { EXTREME_LESSONS } from './extremeLessons';
+import type { SampleLesson } from './SampleLesson';
 import { storeLessonFixture } from './storeLessonFixture';
 import { TYPICAL_LESSONS } from './typicalLessons';
 

@@ -1,5 +1,5 @@
-import { swipeHorizontally } from '../support/gestures';
 import { expect, test } from '../support/fixtures';
+import { swipeHorizontally } from '../support/gestures';
 import { getButton, getTextbox, openLesson, openPreview, selectTab } from '../support/preview';
 
 test('a swipe deletes a lesson after confirmation', async ({ page }) => {

@@ -1,5 +1,5 @@
-import { dragVertically } from '../support/gestures';
 import { expect, test } from '../support/fixtures';
+import { dragVertically } from '../support/gestures';
 import { getButton, getTextbox, openLesson, openPreview } from '../support/preview';
 import { normalizePdfText, printReport } from '../support/reportPdf';
 

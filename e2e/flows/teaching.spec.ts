@@ -1,6 +1,6 @@
 import { expect, test } from '../support/fixtures';
-import { setViewport } from '../support/viewport';
 import { getButton, openPreview } from '../support/preview';
+import { setViewport } from '../support/viewport';
 
 test('ending a lesson that was started from the list opens Reflect', async ({ page }) => {
   await openPreview(page, { samples: 'typical' });

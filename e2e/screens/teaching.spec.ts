@@ -1,7 +1,6 @@
 import type { Page } from '@playwright/test';
 import { captureScreen, OTHER_VIEWPORTS } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
-import { setViewport } from '../support/viewport';
 import {
   getButton,
   getTextbox,
@@ -10,6 +9,7 @@ import {
   selectTab,
   setFailure,
 } from '../support/preview';
+import { setViewport } from '../support/viewport';
 
 const SHORT_PHONE = { width: 375, height: 667 };
 const PHONE_LANDSCAPE = { width: 844, height: 390 };

@@ -1,6 +1,6 @@
 import { expect, type Page } from '@playwright/test';
-import { setSafeArea } from './viewport';
 import type { DevOptions } from '../../dev/devOptions';
+import { setSafeArea } from './viewport';
 
 const START_TIME = '2027-01-11T09:10:00Z';
 

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { RootErrorBoundary } from './RootErrorBoundary';
-import { StartupGate } from './StartupGate';
-import { AppProviders } from './providers/AppProviders';
-import { ThemeProvider } from './providers/ThemeProvider';
 import { AppNavigator } from '@/navigation/AppNavigator';
 import type { AppServices } from '@/services/AppServices';
+import { AppProviders } from './providers/AppProviders';
+import { ThemeProvider } from './providers/ThemeProvider';
+import { RootErrorBoundary } from './RootErrorBoundary';
+import { StartupGate } from './StartupGate';
 
 interface AppProps {
   services: AppServices;

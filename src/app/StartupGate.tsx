@@ -4,9 +4,9 @@ import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ErrorState, fontAssets, Screen } from '@/design-system';
-import { useServices } from '@/services/ServicesContext';
 import { findActiveRun } from '@/services/database/queries/findActiveRun';
 import { getSettings } from '@/services/database/repositories/settingsRepository';
+import { useServices } from '@/services/ServicesContext';
 import { queryKeys } from '@/state/queryKeys';
 import { setActiveRun } from '@/state/runStore';
 

@@ -1,7 +1,7 @@
 import { registerRootComponent } from 'expo';
 import { preventAutoHideAsync } from 'expo-splash-screen';
-import { App } from './App';
 import type { AppServices } from '@/services/AppServices';
+import { App } from './App';
 
 /** Starts the app with `services`. The splash screen stays until `StartupGate` hides it. */
 export function registerApp(services: AppServices): void {

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Circle, G, Path, Svg } from 'react-native-svg';
-import { APP_MARK } from './appMarkGeometry';
 import { categoryColors, useTheme } from '@/design-system';
+import { APP_MARK } from './appMarkGeometry';
 
 interface AppMarkProps {
   width: number;

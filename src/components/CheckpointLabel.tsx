@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { PRINCIPLE_COLORS } from './principleColors';
 import { radii, Row, spacing, Text, useTheme } from '@/design-system';
 import type { Checkpoint } from '@/domain/udl';
+import { PRINCIPLE_COLORS } from './principleColors';
 
 interface CheckpointLabelProps {
   checkpoint: Checkpoint;

@@ -1,7 +1,7 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { type ComponentProps, type ReactElement, useState } from 'react';
-import { DeleteDialog } from './DeleteDialog';
 import { IconButton } from '@/design-system';
+import { DeleteDialog } from './DeleteDialog';
 
 interface DeleteButtonProps extends Omit<ComponentProps<typeof DeleteDialog>, 'onCancel'> {
   /** The button's accessible name. */

@@ -2,9 +2,9 @@ import { LinearGradient } from 'expo-linear-gradient';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { getIntentAppearance } from './intentAppearance';
 import { applyOpacity, Icon, useTheme } from '@/design-system';
 import { getTotalPlannedMinutes, type SegmentOutline } from '@/domain/lesson';
+import { getIntentAppearance } from './intentAppearance';
 
 interface GanttStripProps {
   segments: readonly SegmentOutline[];

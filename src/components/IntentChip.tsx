@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getIntentAppearance } from './intentAppearance';
 import { Badge } from '@/design-system';
 import type { Intent } from '@/domain/lesson';
+import { getIntentAppearance } from './intentAppearance';
 
 interface IntentChipProps {
   intent: Intent | null;

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { getIntentAppearance } from './intentAppearance';
 import { Icon } from '@/design-system';
 import type { Intent } from '@/domain/lesson';
+import { getIntentAppearance } from './intentAppearance';
 
 interface IntentTileProps {
   intent: Intent | null;

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { GanttStrip } from './GanttStrip';
 import { Row, Stack, Text } from '@/design-system';
 import { getTotalPlannedMinutes } from '@/domain/lesson';
 import type { TimeComparison } from '@/domain/reflection';
 import { SECONDS_PER_MINUTE } from '@/domain/time';
 import { formatActualMinutes, formatMinutes } from '@/services/i18n/formatters';
+import { GanttStrip } from './GanttStrip';
 
 interface TimeComparisonChartProps {
   comparison: TimeComparison;

@@ -7,9 +7,6 @@ import FlaskConical, {
   __iconData as flaskConicalData,
 } from 'lucide-react-native/icons/flask-conical';
 import Footprints, { __iconData as footprintsData } from 'lucide-react-native/icons/footprints';
-import RotateCcwClock, {
-  __iconData as rotateCcwClockData,
-} from 'lucide-react-native/icons/rotate-ccw-clock';
 import Lightbulb, { __iconData as lightbulbData } from 'lucide-react-native/icons/lightbulb';
 import ListChecks, { __iconData as listChecksData } from 'lucide-react-native/icons/list-checks';
 import MessagesSquare, {
@@ -19,6 +16,9 @@ import PencilLine, { __iconData as pencilLineData } from 'lucide-react-native/ic
 import Presentation, {
   __iconData as presentationData,
 } from 'lucide-react-native/icons/presentation';
+import RotateCcwClock, {
+  __iconData as rotateCcwClockData,
+} from 'lucide-react-native/icons/rotate-ccw-clock';
 import Zap, { __iconData as zapData } from 'lucide-react-native/icons/zap';
 import { type CategoryColor, categoryColors } from '@/design-system';
 import type { Intent } from '@/domain/lesson';

@@ -1,8 +1,8 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { type ReactElement, useMemo } from 'react';
-import { RootNavigator } from './RootNavigator';
 import { useTheme } from '@/design-system';
 import { RunSupervisor } from '@/features/teaching';
+import { RootNavigator } from './RootNavigator';
 
 export function AppNavigator(): ReactElement {
   const { colors, isDark } = useTheme();

@@ -1,7 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentType, ReactElement } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
-import { TabNavigator } from './TabNavigator';
 import { type AnalysisRoutes, analysisScreens } from '@/features/analysis';
 import { type DraftingRoutes, draftingScreens } from '@/features/drafting';
 import { type GuidelinesRoutes, guidelinesScreens } from '@/features/guidelines';
@@ -14,6 +13,7 @@ import { type ReportRoutes, reportScreens } from '@/features/report';
 import { type SettingsRoutes, settingsScreens } from '@/features/settings';
 import { type TeachingRoutes, teachingScreens } from '@/features/teaching';
 import { type TemplatesRoutes, templatesScreens } from '@/features/templates';
+import { TabNavigator } from './TabNavigator';
 
 type FeatureRoutes = AnalysisRoutes &
   DraftingRoutes &

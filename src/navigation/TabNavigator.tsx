@@ -1,9 +1,9 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
-import { TabBar, type TabName } from './TabBar';
 import { GuidelinesScreen } from '@/features/guidelines';
 import { LessonListScreen } from '@/features/lessons';
 import { SettingsScreen } from '@/features/settings';
+import { TabBar, type TabName } from './TabBar';
 
 const Tab = createBottomTabNavigator<Record<TabName, undefined>>();
 

@@ -1,11 +1,11 @@
 import type { ComponentType } from 'react';
+import type { CalendarDate } from '@/domain/time';
 import type { ChimePlayer } from './audio/ChimePlayer';
 import type { Database } from './database/Database';
 import type { BackupFileStore } from './files/BackupFileStore';
 import type { LocalModel } from './local-model/LocalModel';
 import type { NotificationScheduler } from './notifications/NotificationScheduler';
 import type { ReportExporter } from './report-export/ReportExporter';
-import type { CalendarDate } from '@/domain/time';
 
 export interface DatePickerProps {
   label: string;

@@ -1,8 +1,8 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { queryKeys } from './queryKeys';
 import type { LessonDocument } from '@/domain/lesson';
-import { useServices } from '@/services/ServicesContext';
 import { getLessonDocument } from '@/services/database/queries/findLessonDocument';
+import { useServices } from '@/services/ServicesContext';
+import { queryKeys } from './queryKeys';
 
 /** The caller re-renders only when the result of `select` changes by value. */
 export function useLessonDocumentQuery<Selection>(

@@ -4,9 +4,9 @@ import {
   type UseMutationResult,
   useQueryClient,
 } from '@tanstack/react-query';
-import { queryKeys } from './queryKeys';
-import { useServices } from '@/services/ServicesContext';
 import type { Database } from '@/services/database/Database';
+import { useServices } from '@/services/ServicesContext';
+import { queryKeys } from './queryKeys';
 
 /** Resolves when the mounted queries that a write to `lessonId` affects have been read again. */
 export async function invalidateLesson(queryClient: QueryClient, lessonId: string): Promise<void> {

@@ -1,11 +1,11 @@
 import { useQuery } from '@tanstack/react-query';
-import { queryKeys } from './queryKeys';
-import { useServices } from '@/services/ServicesContext';
 import {
   type LessonName,
   type LessonNameField,
   listLessonNames,
 } from '@/services/database/queries/listLessonNames';
+import { useServices } from '@/services/ServicesContext';
+import { queryKeys } from './queryKeys';
 
 const NO_NAMES: LessonName[] = [];
 

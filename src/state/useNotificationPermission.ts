@@ -6,8 +6,8 @@ import {
 } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
-import { useServices } from '@/services/ServicesContext';
 import type { NotificationPermission } from '@/services/notifications/NotificationScheduler';
+import { useServices } from '@/services/ServicesContext';
 
 const QUERY_KEY = ['notificationPermission'];
 

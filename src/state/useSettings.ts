@@ -5,11 +5,11 @@ import {
   useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { queryKeys } from './queryKeys';
 import { DEFAULT_SETTINGS, type Settings } from '@/domain/settings';
-import { useServices } from '@/services/ServicesContext';
 import { updateSettings } from '@/services/database/mutations/settingsMutations';
 import { getSettings } from '@/services/database/repositories/settingsRepository';
+import { useServices } from '@/services/ServicesContext';
+import { queryKeys } from './queryKeys';
 
 export function useSettingsQuery({ enabled = true } = {}): UseQueryResult<Settings> {
   const { database } = useServices();

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import DraggableFlatList from 'react-native-draggable-flatlist';
-import { launchApp, launchAppOnLesson } from '../support/TestApp';
 import { addSegment, createBlankLesson, getSegmentTitles } from '../support/planActions';
+import { launchApp, launchAppOnLesson } from '../support/TestApp';
 import { advanceTime, openLesson } from '../support/userActions';
 
 it('check 2: totals segments of 5, 10 and 5 minutes as 20 min', async () => {

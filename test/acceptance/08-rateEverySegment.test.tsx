@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
-import { launchAppOnLesson } from '../support/TestApp';
 import { createSegments } from '../support/factories';
 import { pressRating } from '../support/reflectionActions';
+import { launchAppOnLesson } from '../support/TestApp';
 import { pressButton } from '../support/userActions';
 
 it('check 8: becomes Reflected after five taps on five segments', async () => {

@@ -1,6 +1,6 @@
 import { screen, within } from '@testing-library/react-native';
-import { launchAppOnLesson } from '../support/TestApp';
 import { linkCheckpoints } from '../support/reflectionActions';
+import { launchAppOnLesson } from '../support/TestApp';
 import { fillField, pressButton } from '../support/userActions';
 
 async function addMappedBarrier() {

@@ -1,9 +1,9 @@
-import { getHtmlText } from '../support/getHtmlText';
 import type {
   PdfSource,
   ReportExporter,
   SaveResult,
 } from '@/services/report-export/ReportExporter';
+import { getHtmlText } from '../support/getHtmlText';
 
 export const FAKE_PDF_URI = 'file:///cache/reports/report.pdf';
 

@@ -1,16 +1,16 @@
 import { act, render, screen } from '@testing-library/react-native';
+import { App } from '@/app/App';
+import { DeviceDatePicker } from '@/components/DeviceDatePicker';
+import type { AppServices } from '@/services/AppServices';
+import { Database } from '@/services/database/Database';
 import { FakeLocalModel } from '../../dev/fakes/FakeLocalModel';
 import { FakeNotificationScheduler } from '../../dev/fakes/FakeNotificationScheduler';
 import { FakeBackupFileStore } from '../fakes/FakeBackupFileStore';
 import { FakeChimePlayer } from '../fakes/FakeChimePlayer';
 import { FakeReportExporter } from '../fakes/FakeReportExporter';
-import { SqlJsConnection } from './SqlJsConnection';
 import { createLessonDetails, type LessonOptions, storeLesson } from './factories';
+import { SqlJsConnection } from './SqlJsConnection';
 import { openLesson } from './userActions';
-import { App } from '@/app/App';
-import { DeviceDatePicker } from '@/components/DeviceDatePicker';
-import type { AppServices } from '@/services/AppServices';
-import { Database } from '@/services/database/Database';
 
 /** The real app over sql.js, with fakes for the device. Its data outlives `forceQuit`. */
 export class TestApp implements AppServices {

@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
-import type { FakeModelMode } from '../../dev/fakes/FakeLocalModel';
-import { launchAppOnLesson, TestApp } from './TestApp';
-import type { LessonOptions } from './factories';
-import { fillField, pressButton } from './userActions';
 import { createSegmentContent } from '@/domain/lesson';
 import { listAnalyses } from '@/services/database/repositories/analysisRepository';
 import { lessonTable } from '@/services/database/repositories/lessonRepository';
+import type { FakeModelMode } from '../../dev/fakes/FakeLocalModel';
+import type { LessonOptions } from './factories';
+import { launchAppOnLesson, TestApp } from './TestApp';
+import { fillField, pressButton } from './userActions';
 
 export const UNAVAILABLE_MESSAGE = "On-device AI isn't available on this device";
 export const DRAFT_FAILED_MESSAGE = "Couldn't build a plan, try again";

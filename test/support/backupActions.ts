@@ -1,6 +1,6 @@
-import { FakeBackupFileStore } from '../fakes/FakeBackupFileStore';
 import { createBackup } from '@/services/backup/createBackup';
 import type { Database } from '@/services/database/Database';
+import { FakeBackupFileStore } from '../fakes/FakeBackupFileStore';
 
 export async function createBackupText(database: Database) {
   const fileStore = new FakeBackupFileStore();

@@ -1,6 +1,6 @@
-import { createOutcomeDocument, type OutcomeOptions } from './createOutcomeDocument';
 import type { Lesson, LessonDocument } from '@/domain/lesson';
 import type { Barrier } from '@/domain/reflection';
+import { createOutcomeDocument, type OutcomeOptions } from './createOutcomeDocument';
 
 export interface ReportDocumentOptions extends Partial<Lesson> {
   outcomes?: OutcomeOptions[];

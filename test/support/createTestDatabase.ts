@@ -1,5 +1,5 @@
-import { SqlJsConnection } from './SqlJsConnection';
 import { Database } from '@/services/database/Database';
+import { SqlJsConnection } from './SqlJsConnection';
 
 /** Returns an open, migrated, empty database and its connection. */
 export async function createTestDatabase() {

@@ -1,8 +1,8 @@
-import { type LessonFixture, storeLessonFixture } from '../../dev/samples/storeLessonFixture';
-import { TEST_TODAY } from './testClock';
 import { createSegmentContent, type LessonDetails, type SegmentContent } from '@/domain/lesson';
 import type { Database } from '@/services/database/Database';
 import { getLessonDocument } from '@/services/database/queries/findLessonDocument';
+import { type LessonFixture, storeLessonFixture } from '../../dev/samples/storeLessonFixture';
+import { TEST_TODAY } from './testClock';
 
 export type LessonOptions = Partial<Omit<LessonFixture, 'details'>> & Partial<LessonDetails>;
 

@@ -1,11 +1,11 @@
 import { act, screen } from '@testing-library/react-native';
 import { AppState, type AppStateStatus } from 'react-native';
-import { launchAppOnLesson, TestApp } from './TestApp';
-import { type LessonOptions, readLesson } from './factories';
-import { advanceTime, pressButton } from './userActions';
 import type { Settings } from '@/domain/settings';
 import { roundToMinutes } from '@/domain/time';
 import { updateSettings } from '@/services/database/mutations/settingsMutations';
+import { type LessonOptions, readLesson } from './factories';
+import { launchAppOnLesson, TestApp } from './TestApp';
+import { advanceTime, pressButton } from './userActions';
 
 export { MINUTE_MS, SECOND_MS } from './runStates';
 

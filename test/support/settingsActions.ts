@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
+import { getSettings } from '@/services/database/repositories/settingsRepository';
 import { TestApp } from './TestApp';
 import { pressByRole, pressTab } from './userActions';
-import { getSettings } from '@/services/database/repositories/settingsRepository';
 
 export async function launchAppOnSettings(app = new TestApp()) {
   await app.launch();

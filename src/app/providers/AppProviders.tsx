@@ -5,8 +5,8 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import type { AppServices } from '@/services/AppServices';
-import { ServicesContext } from '@/services/ServicesContext';
 import { i18n } from '@/services/i18n';
+import { ServicesContext } from '@/services/ServicesContext';
 
 interface AppProvidersProps {
   services: AppServices;

@@ -1,7 +1,7 @@
 import { type NavigationAction, useIsFocused, usePreventRemove } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
-import { DiscardDialog } from './DiscardDialog';
 import { useAppNavigation } from '@/state/navigation';
+import { DiscardDialog } from './DiscardDialog';
 
 interface DiscardGuardProps {
   hasUnsavedChanges: boolean;

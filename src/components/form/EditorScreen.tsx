@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { type FieldValues, FormStateSubscribe } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { DiscardGuard } from './DiscardGuard';
-import type { Editor } from './useEditor';
 import { ErrorNotice, Screen, ScreenFooter, ScreenScrollView, TopBar } from '@/design-system';
 import { useAppNavigation } from '@/state/navigation';
+import { DiscardGuard } from './DiscardGuard';
+import type { Editor } from './useEditor';
 
 interface EditorScreenProps<Input extends FieldValues, Output> {
   editor: Editor<Input, Output>;

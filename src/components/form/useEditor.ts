@@ -1,8 +1,8 @@
 import { useRef } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
-import { useValidatedForm, type ValidatedFormOptions } from './useValidatedForm';
 import { useAppNavigation } from '@/state/navigation';
 import { useOneTimeAction } from '@/state/useOneTimeAction';
+import { useValidatedForm, type ValidatedFormOptions } from './useValidatedForm';
 
 export interface Editor<Input extends FieldValues, Output> {
   form: UseFormReturn<Input, unknown, Output>;

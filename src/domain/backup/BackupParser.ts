@@ -1,9 +1,9 @@
 import { z } from 'zod';
 import { lessonSchema } from '../lesson';
-import { BackupFileError, type BackupProblem } from './BackupFileError';
-import { JsonSplitter } from './JsonSplitter';
 import { BACKUP_FORMAT, BACKUP_FORMAT_VERSION } from './backupFile';
+import { BackupFileError, type BackupProblem } from './BackupFileError';
 import { type BackupLesson, backupLessonSchema, getRecordIds } from './backupLesson';
+import { JsonSplitter } from './JsonSplitter';
 
 /** Several times the length of a lesson whose every segment has every field at its limit. */
 const MAX_BUFFERED_LENGTH = 10_000_000;

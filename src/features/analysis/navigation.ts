@@ -1,6 +1,6 @@
-import { AnalysisScreen } from './screens/AnalysisScreen';
 import { withLessonDocument } from '@/components/withLessonDocument';
 import type { FeatureScreens } from '@/state/navigation';
+import { AnalysisScreen } from './screens/AnalysisScreen';
 
 export interface AnalysisRoutes {
   Analysis: { lessonId: string };

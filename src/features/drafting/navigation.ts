@@ -1,6 +1,6 @@
-import { AiDraftScreen } from './screens/AiDraftScreen';
 import type { PlanDestination } from '@/domain/lesson';
 import type { FeatureScreens } from '@/state/navigation';
+import { AiDraftScreen } from './screens/AiDraftScreen';
 
 export interface DraftingRoutes {
   AiDraft: { destination: PlanDestination };

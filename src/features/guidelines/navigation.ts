@@ -1,5 +1,5 @@
-import { CheckpointDetailScreen } from './screens/CheckpointDetailScreen';
 import type { FeatureScreens } from '@/state/navigation';
+import { CheckpointDetailScreen } from './screens/CheckpointDetailScreen';
 
 export interface GuidelinesRoutes {
   CheckpointDetail: { checkpointId: string };

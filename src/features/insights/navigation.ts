@@ -1,5 +1,5 @@
-import { InsightsScreen } from './screens/InsightsScreen';
 import type { FeatureScreens } from '@/state/navigation';
+import { InsightsScreen } from './screens/InsightsScreen';
 
 export interface InsightsRoutes {
   /** `classKey` is the class selected at first. Null selects all classes. */

@@ -1,9 +1,9 @@
+import { withLessonDocument } from '@/components/withLessonDocument';
+import type { FeatureScreens, LessonSection } from '@/state/navigation';
 import { CopyLessonScreen } from './screens/CopyLessonScreen';
 import { EditLessonScreen } from './screens/EditLessonScreen';
 import { LessonDocumentScreen } from './screens/LessonDocumentScreen';
 import { NewLessonScreen } from './screens/NewLessonScreen';
-import { withLessonDocument } from '@/components/withLessonDocument';
-import type { FeatureScreens, LessonSection } from '@/state/navigation';
 
 export interface LessonsRoutes {
   /** `section` is the section to scroll to. */

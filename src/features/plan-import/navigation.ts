@@ -1,8 +1,8 @@
-import { PastePlanScreen } from './screens/PastePlanScreen';
-import { PastePreviewScreen } from './screens/PastePreviewScreen';
 import { withLessonDocument } from '@/components/withLessonDocument';
 import type { ParsedPlan } from '@/domain/plan-import';
 import type { FeatureScreens } from '@/state/navigation';
+import { PastePlanScreen } from './screens/PastePlanScreen';
+import { PastePreviewScreen } from './screens/PastePreviewScreen';
 
 export interface PlanImportRoutes {
   PastePlan: { lessonId: string };

@@ -1,6 +1,6 @@
-import { SegmentEditorScreen } from './screens/SegmentEditorScreen';
 import { withLessonDocument } from '@/components/withLessonDocument';
 import type { FeatureScreens } from '@/state/navigation';
+import { SegmentEditorScreen } from './screens/SegmentEditorScreen';
 
 export interface PlanningRoutes {
   /** Leave `segmentId` out to add a segment. */

@@ -1,11 +1,11 @@
-import { BarrierEditorScreen } from './screens/BarrierEditorScreen';
-import { ReflectionSummaryScreen } from './screens/ReflectionSummaryScreen';
-import { SegmentReflectionScreen } from './screens/SegmentReflectionScreen';
 import { withLessonDocument } from '@/components/withLessonDocument';
 import type { Finding } from '@/domain/ai/analysis';
 import type { ReflectionSummary } from '@/domain/lesson';
 import type { BarrierContent } from '@/domain/reflection';
 import type { FeatureScreens } from '@/state/navigation';
+import { BarrierEditorScreen } from './screens/BarrierEditorScreen';
+import { ReflectionSummaryScreen } from './screens/ReflectionSummaryScreen';
+import { SegmentReflectionScreen } from './screens/SegmentReflectionScreen';
 
 export interface ReflectionRoutes {
   SegmentReflection: { lessonId: string; segmentId: string };

@@ -1,6 +1,6 @@
-import { ReportPreviewScreen } from './screens/ReportPreviewScreen';
 import { withLessonDocument } from '@/components/withLessonDocument';
 import type { FeatureScreens } from '@/state/navigation';
+import { ReportPreviewScreen } from './screens/ReportPreviewScreen';
 
 export interface ReportRoutes {
   ReportPreview: { lessonId: string };

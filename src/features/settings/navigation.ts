@@ -1,5 +1,5 @@
-import { AboutScreen } from './screens/AboutScreen';
 import type { FeatureScreens } from '@/state/navigation';
+import { AboutScreen } from './screens/AboutScreen';
 
 export interface SettingsRoutes {
   About: undefined;

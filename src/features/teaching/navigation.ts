@@ -1,10 +1,10 @@
+import { withLessonDocument } from '@/components/withLessonDocument';
+import type { FeatureScreens } from '@/state/navigation';
 import { withActiveRun } from './components/withActiveRun';
 import { ActualMinutesScreen } from './screens/ActualMinutesScreen';
 import { LiveTeachScreen } from './screens/LiveTeachScreen';
 import { ProjectionScreen } from './screens/ProjectionScreen';
 import { QuickNoteScreen } from './screens/QuickNoteScreen';
-import { withLessonDocument } from '@/components/withLessonDocument';
-import type { FeatureScreens } from '@/state/navigation';
 
 export interface TeachingRoutes {
   LiveTeach: undefined;

@@ -1,7 +1,3 @@
-import type { Database } from '../database/Database';
-import { listLessonIds, listLessonRecords } from '../database/queries/listLessonRecords';
-import type { BackupFileStore, OutputFile } from '../files/BackupFileStore';
-import { type TaskOptions, throwIfAborted } from './TaskOptions';
 import {
   BACKUP_FOOTER,
   getBackupFileName,
@@ -9,6 +5,10 @@ import {
   serializeBackupLessons,
   toBackupLesson,
 } from '@/domain/backup';
+import type { Database } from '../database/Database';
+import { listLessonIds, listLessonRecords } from '../database/queries/listLessonRecords';
+import type { BackupFileStore, OutputFile } from '../files/BackupFileStore';
+import { type TaskOptions, throwIfAborted } from './TaskOptions';
 
 const LESSONS_PER_BATCH = 25;
 

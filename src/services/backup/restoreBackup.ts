@@ -1,7 +1,3 @@
-import type { Database } from '../database/Database';
-import { insertMissingLessons } from '../database/mutations/insertMissingLessons';
-import type { InputFile } from '../files/BackupFileStore';
-import { type TaskOptions, throwIfAborted } from './TaskOptions';
 import {
   BackupFileError,
   type BackupLesson,
@@ -9,6 +5,10 @@ import {
   fromBackupLesson,
   MAX_BACKUP_BYTES,
 } from '@/domain/backup';
+import type { Database } from '../database/Database';
+import { insertMissingLessons } from '../database/mutations/insertMissingLessons';
+import type { InputFile } from '../files/BackupFileStore';
+import { type TaskOptions, throwIfAborted } from './TaskOptions';
 
 const BYTES_PER_CHUNK = 128 * 1024;
 

@@ -1,6 +1,6 @@
 import { Mutex } from 'async-mutex';
-import type { SqlConnection, SqlExecutor } from './SqlConnection';
 import { applyMigrations } from './migrations/applyMigrations';
+import type { SqlConnection, SqlExecutor } from './SqlConnection';
 
 type SqlTask<Result> = (sql: SqlExecutor) => Promise<Result>;
 

@@ -1,9 +1,9 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform, Share } from 'react-native';
+import { MAX_BACKUP_BYTES } from '@/domain/backup';
 import type { BackupFileStore, InputFile, OutputFile, SaveOutcome } from './BackupFileStore';
 import { saveFileToDirectory } from './saveFileToDirectory';
-import { MAX_BACKUP_BYTES } from '@/domain/backup';
 
 const CACHE_DIRECTORY_NAME = 'backups';
 const PICKED_FILE_NAME = 'picked.json';

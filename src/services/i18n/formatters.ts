@@ -1,7 +1,7 @@
 import { format } from 'date-fns/format';
 import { isThisYear } from 'date-fns/isThisYear';
-import { i18n } from '.';
 import { type CalendarDate, parseCalendarDate, roundToMinutes } from '@/domain/time';
+import { i18n } from '.';
 
 const DATE_PATTERNS = {
   /** 11 Jan */

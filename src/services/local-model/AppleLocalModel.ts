@@ -1,7 +1,7 @@
 import type { AppleFoundationModels } from '@react-native-ai/apple';
+import { MAX_RESPONSE_TOKENS } from '@/domain/ai/tokenBudget';
 import type { GenerateOptions, LocalModel } from './LocalModel';
 import { ModelUnavailableError } from './modelErrors';
-import { MAX_RESPONSE_TOKENS } from '@/domain/ai/tokenBudget';
 
 export type AppleNativeModule = Pick<typeof AppleFoundationModels, 'isAvailable' | 'generateText'>;
 

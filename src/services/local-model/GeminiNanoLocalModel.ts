@@ -1,9 +1,9 @@
 import type { LLMMessage, LLMStreamEvent } from 'expo-ai-kit';
+import { MS_PER_MINUTE } from '@/domain/time';
 import { createId } from '../database/createId';
 import type { GenerateOptions, LocalModel } from './LocalModel';
 import { ModelUnavailableError, throwIfAborted } from './modelErrors';
 import { rejectOnAbort } from './rejectOnAbort';
-import { MS_PER_MINUTE } from '@/domain/time';
 
 export interface GeminiNanoNativeModule {
   isAvailable(): boolean;

@@ -1,8 +1,8 @@
 import { Mutex } from 'async-mutex';
+import { estimateTokenCount, MAX_PROMPT_TOKENS } from '@/domain/ai/tokenBudget';
 import type { GenerateOptions, LocalModel } from './LocalModel';
 import { ModelTimeoutError, throwIfAborted } from './modelErrors';
 import { rejectOnAbort } from './rejectOnAbort';
-import { estimateTokenCount, MAX_PROMPT_TOKENS } from '@/domain/ai/tokenBudget';
 
 export const GENERATE_TIMEOUT_MS = 60_000;
 

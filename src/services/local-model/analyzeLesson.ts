@@ -1,6 +1,3 @@
-import type { LocalModel } from './LocalModel';
-import { ModelUnavailableError, throwIfAborted } from './modelErrors';
-import { requestValidResponse } from './requestValidResponse';
 import {
   type AnalysisResult,
   type FindingContent,
@@ -9,6 +6,9 @@ import {
 import { createFindingsRequest } from '@/domain/ai/findingsRequest';
 import { getAnalyzableOutcomes } from '@/domain/ai/segmentEvidence';
 import type { LessonDocument, Segment } from '@/domain/lesson';
+import type { LocalModel } from './LocalModel';
+import { ModelUnavailableError, throwIfAborted } from './modelErrors';
+import { requestValidResponse } from './requestValidResponse';
 
 export interface AnalysisProgress {
   segments: Segment[];

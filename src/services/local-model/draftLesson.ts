@@ -1,8 +1,8 @@
-import type { LocalModel } from './LocalModel';
-import { requestValidResponse } from './requestValidResponse';
 import { createOutlineRequest, type DraftBrief } from '@/domain/ai/outlineRequest';
 import { createSegmentRequest } from '@/domain/ai/segmentRequest';
 import type { SegmentContent } from '@/domain/lesson';
+import type { LocalModel } from './LocalModel';
+import { requestValidResponse } from './requestValidResponse';
 
 export interface DraftProgress {
   /** Empty until the outline has been written. */

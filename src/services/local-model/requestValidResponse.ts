@@ -1,6 +1,6 @@
+import type { ModelRequest } from '@/domain/ai/modelRequest';
 import type { LocalModel } from './LocalModel';
 import { ModelTimeoutError, ModelUnavailableError, throwIfAborted } from './modelErrors';
-import type { ModelRequest } from '@/domain/ai/modelRequest';
 
 /** Gemini Nano has no sampling options, so only a changed prompt gives a different response. */
 const RETRY_INSTRUCTION =

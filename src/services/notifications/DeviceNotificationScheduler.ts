@@ -12,13 +12,13 @@ import {
   setNotificationHandler,
 } from 'expo-notifications';
 import { Platform } from 'react-native';
+import { MS_PER_SECOND } from '@/domain/time';
 import { i18n } from '../i18n';
 import type {
   LocalNotification,
   NotificationPermission,
   NotificationScheduler,
 } from './NotificationScheduler';
-import { MS_PER_SECOND } from '@/domain/time';
 
 type NotificationSound = LocalNotification['sound'];
 

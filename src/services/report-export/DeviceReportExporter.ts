@@ -4,7 +4,6 @@ import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 import { saveFileToDirectory } from '../files/saveFileToDirectory';
-import type { PdfSource, ReportExporter, SaveResult } from './ReportExporter';
 import {
   appendStyleRules,
   createFontFaceRules,
@@ -12,6 +11,7 @@ import {
   getDevicePaperSize,
   PAGE_MARGIN_PT,
 } from './printStyles';
+import type { PdfSource, ReportExporter, SaveResult } from './ReportExporter';
 
 const PDF_MIME_TYPE = 'application/pdf';
 const PDF_UTI = 'com.adobe.pdf';

@@ -1,6 +1,6 @@
 import { getLocales } from 'expo-localization';
-import type { PdfFont } from './ReportExporter';
 import { getPaperSize, type PaperSize } from '@/domain/report';
+import type { PdfFont } from './ReportExporter';
 
 export const PAGE_MARGIN_PT = 40;
 

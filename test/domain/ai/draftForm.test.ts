@@ -1,5 +1,5 @@
-import { LESSON_DETAILS } from '../../support/aiFixtures';
 import { draftFormSchema, getInitialDraftInputs, getLessonChanges } from '@/domain/ai/draftForm';
+import { LESSON_DETAILS } from '../../support/aiFixtures';
 
 const LONG_LESSON = { ...LESSON_DETAILS, targetMinutes: 240 };
 

@@ -1,6 +1,6 @@
-import { createAnalysisDocument, createFindingsResponse } from '../../support/aiFixtures';
 import { createFindingsRequest } from '@/domain/ai/findingsRequest';
 import { getSegmentOutcomes } from '@/domain/lesson';
+import { createAnalysisDocument, createFindingsResponse } from '../../support/aiFixtures';
 
 const TAUGHT_DOCUMENT = createAnalysisDocument(
   [

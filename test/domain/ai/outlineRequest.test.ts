@@ -1,5 +1,5 @@
-import { createOutlineResponse, LESSON_DETAILS } from '../../support/aiFixtures';
 import { createOutlineRequest } from '@/domain/ai/outlineRequest';
+import { createOutlineResponse, LESSON_DETAILS } from '../../support/aiFixtures';
 
 function createRequest({ targetMinutes = 50, rejectedDrafts = [] } = {}) {
   return createOutlineRequest({ details: { ...LESSON_DETAILS, targetMinutes }, rejectedDrafts });

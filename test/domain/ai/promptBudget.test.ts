@@ -1,4 +1,3 @@
-import { createAnalysisDocument, LESSON_DETAILS } from '../../support/aiFixtures';
 import { createFindingsRequest } from '@/domain/ai/findingsRequest';
 import { createOutlineRequest } from '@/domain/ai/outlineRequest';
 import { formatDataBlock } from '@/domain/ai/promptText';
@@ -11,6 +10,7 @@ import {
 } from '@/domain/ai/tokenBudget';
 import { getSegmentOutcomes } from '@/domain/lesson';
 import { MAX_MATERIAL_COUNT, MAX_SEGMENT_COUNT, MAX_TEXT_LENGTH } from '@/domain/limits';
+import { createAnalysisDocument, LESSON_DETAILS } from '../../support/aiFixtures';
 
 const APPLE_CONTEXT_TOKENS = 4096;
 const RETRY_INSTRUCTION_TOKENS = 50;

@@ -1,8 +1,8 @@
-import { LESSON_DETAILS } from '../../support/aiFixtures';
 import { getIntentGuidance } from '@/domain/ai/intentGuidance';
 import { createSegmentRequest } from '@/domain/ai/segmentRequest';
 import { createSegmentContent, INTENTS } from '@/domain/lesson';
 import { getCheckpoints } from '@/domain/udl';
+import { LESSON_DETAILS } from '../../support/aiFixtures';
 
 const segment = createSegmentContent({ title: 'Stations', plannedMinutes: 20, intent: 'explore' });
 const request = createSegmentRequest({

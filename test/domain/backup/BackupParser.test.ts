@@ -1,6 +1,6 @@
 import fc from 'fast-check';
-import { editBackup, VERSION_1_TEXT } from '../../support/backupFiles';
 import { BackupFileError, BackupParser } from '@/domain/backup';
+import { editBackup, VERSION_1_TEXT } from '../../support/backupFiles';
 
 const VERSION_1_BYTES = Buffer.from(VERSION_1_TEXT);
 const VERSION_1_BACKUP = JSON.parse(VERSION_1_TEXT);

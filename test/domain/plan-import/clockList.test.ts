@@ -1,5 +1,5 @@
-import { getActivities, summarizePlan } from './planSummary';
 import { parsePlanText } from '@/domain/plan-import';
+import { getActivities, summarizePlan } from './planSummary';
 
 it.each([
   ['a 24-hour clock', '12:55–13:00 Hook\n13:00–13:20 Model'],

@@ -1,5 +1,5 @@
-import { getActivities, summarizePlan } from './planSummary';
 import { parsePlanText } from '@/domain/plan-import';
+import { getActivities, summarizePlan } from './planSummary';
 
 it.each([
   ['1h30', 90],

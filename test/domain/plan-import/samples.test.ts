@@ -1,6 +1,6 @@
+import { parsePlanText } from '@/domain/plan-import';
 import { summarizePlan } from './planSummary';
 import samples from './planTextSamples.json';
-import { parsePlanText } from '@/domain/plan-import';
 
 function mapLines(text: string, mapLine: (line: string) => string) {
   return text.split(/\r?\n/).map(mapLine).join('\n');

@@ -1,5 +1,5 @@
-import { getActivities, summarizePlan } from './planSummary';
 import { parsePlanText } from '@/domain/plan-import';
+import { getActivities, summarizePlan } from './planSummary';
 
 it.each([
   ['no header', 'Hook\t5 min\tAsk\nModel\t20 min\tShow'],

@@ -1,5 +1,5 @@
-import { createOutcomeDocument, type OutcomeOptions } from '../../support/createOutcomeDocument';
 import { getLessonStatistics } from '@/domain/reflection';
+import { createOutcomeDocument, type OutcomeOptions } from '../../support/createOutcomeDocument';
 
 function getStatistics(outcomes: OutcomeOptions[]) {
   return getLessonStatistics(createOutcomeDocument(outcomes, { hasRun: true }));

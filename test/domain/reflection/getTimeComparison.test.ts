@@ -1,6 +1,6 @@
-import { createOutcomeDocument, type OutcomeOptions } from '../../support/createOutcomeDocument';
 import { getSegmentOutcomes } from '@/domain/lesson';
 import { getTimeComparison } from '@/domain/reflection';
+import { createOutcomeDocument, type OutcomeOptions } from '../../support/createOutcomeDocument';
 
 function getComparison(outcomes: OutcomeOptions[]) {
   return getTimeComparison(getSegmentOutcomes(createOutcomeDocument(outcomes)));

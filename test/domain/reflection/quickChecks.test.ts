@@ -1,5 +1,5 @@
-import { createOutcomeDocument, type OutcomeOptions } from '../../support/createOutcomeDocument';
 import { getQuickChecks, type QuickCheck } from '@/domain/reflection';
+import { createOutcomeDocument, type OutcomeOptions } from '../../support/createOutcomeDocument';
 
 function findCheck(kind: QuickCheck['kind'], outcomes: OutcomeOptions[]) {
   return getQuickChecks(createOutcomeDocument(outcomes)).find((check) => check.kind === kind);

@@ -1,5 +1,5 @@
-import { createReportDocument } from '../../support/createReportDocument';
 import { createReport, DEFAULT_REPORT_OPTIONS } from '@/domain/report';
+import { createReportDocument } from '../../support/createReportDocument';
 
 const privateDocument = createReportDocument({
   outcomes: [{ note: 'Amira left early' }],

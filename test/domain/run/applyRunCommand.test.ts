@@ -1,5 +1,5 @@
-import { applySteps, createRun, MINUTE_MS } from '../../support/runStates';
 import { getRunProgress } from '@/domain/run';
+import { applySteps, createRun, MINUTE_MS } from '../../support/runStates';
 
 function getProgressAt(state, atMinutes: number) {
   return getRunProgress(state, atMinutes * MINUTE_MS);

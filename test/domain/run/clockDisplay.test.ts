@@ -1,5 +1,5 @@
-import { applySteps, createRun, MINUTE_MS } from '../../support/runStates';
 import { formatElapsedTime, getCountdown, getPlayheadFraction } from '@/domain/run';
+import { applySteps, createRun, MINUTE_MS } from '../../support/runStates';
 
 it.each([
   [999, '00:00'],

@@ -1,5 +1,5 @@
-import { applySteps, createRun, MINUTE_MS } from '../../support/runStates';
 import { applyDueTransitions, getBoundaryCues, getDueCueType, getNextTickAtMs } from '@/domain/run';
+import { applySteps, createRun, MINUTE_MS } from '../../support/runStates';
 
 function getCueTypeBetween(state, fromMinutes: number, toMinutes: number) {
   const nowMs = toMinutes * MINUTE_MS;

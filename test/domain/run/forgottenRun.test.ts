@@ -1,5 +1,5 @@
-import { applySteps, createRun, MINUTE_MS } from '../../support/runStates';
 import { endRunAtPlannedEnd, getRunProgress, isRunForgotten } from '@/domain/run';
+import { applySteps, createRun, MINUTE_MS } from '../../support/runStates';
 
 const NEXT_DAY_MS = 19 * 60 * MINUTE_MS;
 

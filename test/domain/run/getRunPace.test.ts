@@ -1,5 +1,5 @@
-import { applySteps, createRun, MINUTE_MS } from '../../support/runStates';
 import { getRunPace } from '@/domain/run';
+import { applySteps, createRun, MINUTE_MS } from '../../support/runStates';
 
 it.each([
   ['on time with no command', [], 3, 0, 20],

@@ -1,5 +1,4 @@
 import fc from 'fast-check';
-import { createRun, createRunSegments, MINUTE_MS } from '../../support/runStates';
 import {
   applyDueTransitions,
   applyRunCommand,
@@ -14,6 +13,7 @@ import {
   teachRunSchema,
   toRunRecords,
 } from '@/domain/run';
+import { createRun, createRunSegments, MINUTE_MS } from '../../support/runStates';
 
 const START_MS = Date.UTC(2027, 0, 11, 9);
 const HOUR_MS = 60 * MINUTE_MS;

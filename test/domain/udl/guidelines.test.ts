@@ -1,5 +1,5 @@
-import castTitles from './castTitles.json';
 import { CHECKPOINTS, getCheckpointPath, getCheckpoints, PRINCIPLES } from '@/domain/udl';
+import castTitles from './castTitles.json';
 
 const ownTexts = CHECKPOINTS.flatMap(({ description, strategies }) => [description, ...strategies]);
 

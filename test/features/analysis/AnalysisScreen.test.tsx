@@ -1,6 +1,8 @@
 import { screen } from '@testing-library/react-native';
+import { MS_PER_MINUTE } from '@/domain/time';
+import { saveAnalysis } from '@/services/database/mutations/analysisMutations';
+import { markAsTaught } from '@/services/database/mutations/runMutations';
 import { SLOW_RESPONSE_MS } from '../../../dev/fakes/FakeLocalModel';
-import { TestApp } from '../../support/TestApp';
 import {
   createAppWithModel,
   launchAppOnAnalysis,
@@ -9,10 +11,8 @@ import {
   UNAVAILABLE_MESSAGE,
 } from '../../support/aiActions';
 import { readLesson } from '../../support/factories';
+import { TestApp } from '../../support/TestApp';
 import { advanceTime, openLesson, pressButton } from '../../support/userActions';
-import { MS_PER_MINUTE } from '@/domain/time';
-import { saveAnalysis } from '@/services/database/mutations/analysisMutations';
-import { markAsTaught } from '@/services/database/mutations/runMutations';
 
 const ILLUSION_QUESTION =
   'The class was highly engaged for 21 minutes. What showed that they could explain what they did?';

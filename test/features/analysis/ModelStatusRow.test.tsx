@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { launchApp } from '../../support/TestApp';
 import { createAppWithModel } from '../../support/aiActions';
+import { launchApp } from '../../support/TestApp';
 import { pressTab } from '../../support/userActions';
 
 it("shows the model's name and status, and which phones have a model", async () => {

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
-import { TestApp } from '../../support/TestApp';
-import { launchAppOnSettings, readSettings } from '../../support/settingsActions';
-import { advanceTime, pressButton } from '../../support/userActions';
 import { updateSettings } from '@/services/database/mutations/settingsMutations';
+import { launchAppOnSettings, readSettings } from '../../support/settingsActions';
+import { TestApp } from '../../support/TestApp';
+import { advanceTime, pressButton } from '../../support/userActions';
 
 const SHARE_LABEL = Platform.OS === 'ios' ? 'Save or share' : 'Share';
 

@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
+import { restoreBackup } from '@/services/backup/restoreBackup';
 import { createInputFile } from '../../fakes/FakeBackupFileStore';
-import { TestApp } from '../../support/TestApp';
 import { editBackup, VERSION_1_TEXT } from '../../support/backupFiles';
 import { launchAppOnSettings } from '../../support/settingsActions';
+import { TestApp } from '../../support/TestApp';
 import { advanceTime, pressButton, pressTab } from '../../support/userActions';
-import { restoreBackup } from '@/services/backup/restoreBackup';
 
 const FIXTURE_FILE = createInputFile(VERSION_1_TEXT);
 

@@ -1,4 +1,6 @@
 import { screen } from '@testing-library/react-native';
+import { getTotalPlannedMinutes } from '@/domain/lesson';
+import { MAX_SEGMENT_COUNT } from '@/domain/limits';
 import { SLOW_RESPONSE_MS } from '../../../dev/fakes/FakeLocalModel';
 import {
   createAppWithModel,
@@ -12,8 +14,6 @@ import {
 import { createSegments, readLesson } from '../../support/factories';
 import { getSegmentTitles } from '../../support/planActions';
 import { advanceTime, fillField, pressButton } from '../../support/userActions';
-import { getTotalPlannedMinutes } from '@/domain/lesson';
-import { MAX_SEGMENT_COUNT } from '@/domain/limits';
 
 const DRAFT_TITLES = [
   'Mystery bottle',

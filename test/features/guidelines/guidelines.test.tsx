@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
-import { launchApp, launchAppOnLesson } from '../../support/TestApp';
-import { readLesson } from '../../support/factories';
-import { linkCheckpoints } from '../../support/reflectionActions';
-import { fillField, pressButton, pressByRole, pressTab } from '../../support/userActions';
 import { createSegmentContent } from '@/domain/lesson';
 import { findCheckpoint, UDL_CITATION } from '@/domain/udl';
+import { readLesson } from '../../support/factories';
+import { linkCheckpoints } from '../../support/reflectionActions';
+import { launchApp, launchAppOnLesson } from '../../support/TestApp';
+import { fillField, pressButton, pressByRole, pressTab } from '../../support/userActions';
 
 const SEARCH_LABEL = 'Search by word or number';
 

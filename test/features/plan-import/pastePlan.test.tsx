@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
-import { launchAppOnLesson } from '../../support/TestApp';
 import { readLesson } from '../../support/factories';
 import { getSegmentTitles } from '../../support/planActions';
+import { launchAppOnLesson } from '../../support/TestApp';
 import { fillField, pressButton, pressByRole } from '../../support/userActions';
 
 const PLAN_TEXT = 'Year 5 fractions\nStarter (5 min)\nFold a strip.\nWall (20 min)\nQuiz (10 min)';

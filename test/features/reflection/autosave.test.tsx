@@ -1,8 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
-import { launchAppOnLesson } from '../../support/TestApp';
 import { readLesson } from '../../support/factories';
 import { openSegmentReflection } from '../../support/reflectionActions';
+import { launchAppOnLesson } from '../../support/TestApp';
 import { advanceTime, fillField, pressButton } from '../../support/userActions';
 
 const NOTE = 'The back row lost the thread.';

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
-import { launchAppOnLesson } from '../../support/TestApp';
+import { findCheckpoint } from '@/domain/udl';
 import { readLesson } from '../../support/factories';
 import { linkCheckpoints, openSegmentReflection } from '../../support/reflectionActions';
+import { launchAppOnLesson } from '../../support/TestApp';
 import { fillField, pressButton, pressByRole, selectOption } from '../../support/userActions';
-import { findCheckpoint } from '@/domain/udl';
 
 const DESCRIPTION_LABEL = 'What got in the way?';
 const BARRIER = {

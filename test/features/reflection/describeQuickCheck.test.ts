@@ -1,6 +1,6 @@
-import { createOutcomeDocument, type OutcomeOptions } from '../../support/createOutcomeDocument';
 import { getQuickChecks } from '@/domain/reflection';
 import { describeQuickCheck } from '@/features/reflection/describeQuickCheck';
+import { createOutcomeDocument, type OutcomeOptions } from '../../support/createOutcomeDocument';
 
 function describeFirstCheck(outcomes: OutcomeOptions[]) {
   const [check] = getQuickChecks(createOutcomeDocument(outcomes));

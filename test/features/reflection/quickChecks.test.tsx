@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
-import { launchAppOnLesson } from '../../support/TestApp';
 import { type LessonOptions, readLesson } from '../../support/factories';
 import { pressRating } from '../../support/reflectionActions';
+import { launchAppOnLesson } from '../../support/TestApp';
 import { pressButton } from '../../support/userActions';
 
 const TAUGHT_LESSON: LessonOptions = { actualMinutes: [5, 10, 5] };

@@ -1,10 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { launchAppOnLesson, TestApp } from '../../support/TestApp';
+import { markAsTaught } from '@/services/database/mutations/runMutations';
 import { readLesson } from '../../support/factories';
 import { getRatingName, openSegmentReflection, pressRating } from '../../support/reflectionActions';
+import { launchAppOnLesson, TestApp } from '../../support/TestApp';
 import { TEST_NOW_MS } from '../../support/testClock';
 import { advanceTime, openLesson, pressButton, pressByRole } from '../../support/userActions';
-import { markAsTaught } from '@/services/database/mutations/runMutations';
 
 const TAUGHT_LESSON = { actualMinutes: [5, 14, 4] };
 const UNFINISHED_LESSON = { actualMinutes: [5, 14] };

@@ -1,10 +1,10 @@
+import { createReport } from '@/domain/report';
+import { createPdfSource } from '@/features/report/pdf/createPdfSource';
 import {
   createReportDocument,
   type ReportDocumentOptions,
 } from '../../support/createReportDocument';
 import { getHtmlText } from '../../support/getHtmlText';
-import { createReport } from '@/domain/report';
-import { createPdfSource } from '@/features/report/pdf/createPdfSource';
 
 function renderHtml(document = createReportDocument()) {
   const options = { includeNotes: true, includeLearnersAffected: true };

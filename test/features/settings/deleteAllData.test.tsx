@@ -1,10 +1,10 @@
 import { act, screen } from '@testing-library/react-native';
-import { TestApp } from '../../support/TestApp';
-import { getSwitch, launchAppOnSettings, pressSwitch } from '../../support/settingsActions';
-import { TEST_NOW_MS } from '../../support/testClock';
-import { advanceTime, fillField, pressButton, pressTab } from '../../support/userActions';
 import { startRun } from '@/services/database/mutations/runMutations';
 import { setActiveRun, useRunStore } from '@/state/runStore';
+import { getSwitch, launchAppOnSettings, pressSwitch } from '../../support/settingsActions';
+import { TestApp } from '../../support/TestApp';
+import { TEST_NOW_MS } from '../../support/testClock';
+import { advanceTime, fillField, pressButton, pressTab } from '../../support/userActions';
 
 async function launchWithLesson() {
   const app = new TestApp();

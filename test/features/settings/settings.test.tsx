@@ -1,8 +1,8 @@
 import Slider from '@react-native-community/slider';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
+import { UDL_CITATION } from '@/domain/udl';
 import { version } from '../../../package.json';
-import { TestApp } from '../../support/TestApp';
 import { setAppState } from '../../support/runActions';
 import {
   getSwitch,
@@ -10,8 +10,8 @@ import {
   pressSwitch,
   readSettings,
 } from '../../support/settingsActions';
+import { TestApp } from '../../support/TestApp';
 import { advanceTime, pressButton, pressByRole, selectOption } from '../../support/userActions';
-import { UDL_CITATION } from '@/domain/udl';
 
 const ALERTS = 'Locked-phone alerts';
 

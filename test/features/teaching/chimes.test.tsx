@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { notificationAsync } from 'expo-haptics';
 import { AccessibilityInfo } from 'react-native';
+import type { Settings } from '@/domain/settings';
 import { createSegments } from '../../support/factories';
 import {
   advanceTimeTo,
@@ -12,7 +13,6 @@ import {
   skipTime,
 } from '../../support/runActions';
 import { advanceTime, pressButton } from '../../support/userActions';
-import type { Settings } from '@/domain/settings';
 
 jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics'),

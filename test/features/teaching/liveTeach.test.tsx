@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { useKeepAwake } from 'expo-keep-awake';
-import { TestApp } from '../../support/TestApp';
+import { createSegmentContent } from '@/domain/lesson';
+import { findActiveRun } from '@/services/database/queries/findActiveRun';
 import { createSegments, readLesson } from '../../support/factories';
 import {
   endLessonEarly,
@@ -9,9 +10,8 @@ import {
   MINUTE_MS,
   setAppState,
 } from '../../support/runActions';
+import { TestApp } from '../../support/TestApp';
 import { advanceTime, fillField, pressButton } from '../../support/userActions';
-import { createSegmentContent } from '@/domain/lesson';
-import { findActiveRun } from '@/services/database/queries/findActiveRun';
 
 jest.mock('expo-keep-awake');
 

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { TestApp } from '../../support/TestApp';
+import type { Settings } from '@/domain/settings';
 import {
   createAppWithSettings,
   endLessonEarly,
@@ -7,8 +7,8 @@ import {
   MINUTE_MS,
   setAppState,
 } from '../../support/runActions';
+import { TestApp } from '../../support/TestApp';
 import { performAccessibilityAction, pressButton } from '../../support/userActions';
-import type { Settings } from '@/domain/settings';
 
 const OFFER_TEXT = 'Get alerts when your phone is locked?';
 

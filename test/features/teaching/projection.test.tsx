@@ -2,9 +2,9 @@ import { screen } from '@testing-library/react-native';
 import { useKeepAwake } from 'expo-keep-awake';
 import { lockAsync, OrientationLock, unlockAsync } from 'expo-screen-orientation';
 import { StatusBar } from 'expo-status-bar';
+import { createSegmentContent } from '@/domain/lesson';
 import { launchAppOnRun, MINUTE_MS } from '../../support/runActions';
 import { advanceTime, pressButton } from '../../support/userActions';
-import { createSegmentContent } from '@/domain/lesson';
 
 jest.mock('expo-keep-awake');
 jest.mock('expo-screen-orientation', () => ({

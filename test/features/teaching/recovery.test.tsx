@@ -1,5 +1,4 @@
 import { screen } from '@testing-library/react-native';
-import type { TestApp } from '../../support/TestApp';
 import {
   getElapsedText,
   getPlayedSounds,
@@ -9,6 +8,7 @@ import {
   setAppState,
   skipTime,
 } from '../../support/runActions';
+import type { TestApp } from '../../support/TestApp';
 import { advanceTime, pressButton } from '../../support/userActions';
 
 const FORGOTTEN_TITLE = 'Did you leave the timer running?';

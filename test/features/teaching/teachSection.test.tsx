@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { launchApp, launchAppOnLesson, TestApp } from '../../support/TestApp';
+import { createSegmentContent } from '@/domain/lesson';
 import { readLesson } from '../../support/factories';
 import {
   endLessonEarly,
@@ -8,8 +8,8 @@ import {
   readActualMinutes,
   skipTime,
 } from '../../support/runActions';
+import { launchApp, launchAppOnLesson, TestApp } from '../../support/TestApp';
 import { advanceTime, fillField, openLesson, pressButton } from '../../support/userActions';
-import { createSegmentContent } from '@/domain/lesson';
 
 const TAUGHT_LESSON = { actualMinutes: [6, 9], ratings: [{ rating: 4 }] };
 

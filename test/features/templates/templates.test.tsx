@@ -1,9 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
-import { launchAppOnLesson, TestApp } from '../../support/TestApp';
+import { lessonsScreens } from '@/features/lessons';
 import { createSegments, readLesson } from '../../support/factories';
 import { getSegmentTitles } from '../../support/planActions';
+import { launchAppOnLesson, TestApp } from '../../support/TestApp';
 import { fillField, pressButton } from '../../support/userActions';
-import { lessonsScreens } from '@/features/lessons';
 
 const INQUIRY_TITLES = ['Engage', 'Explore', 'Explain', 'Elaborate', 'Evaluate'];
 

@@ -1,9 +1,9 @@
+import { createBackup } from '@/services/backup/createBackup';
+import { deleteLesson } from '@/services/database/mutations/lessonMutations';
 import { FakeBackupFileStore } from '../../fakes/FakeBackupFileStore';
 import { createBackupText } from '../../support/backupActions';
 import { createTestDatabase } from '../../support/createTestDatabase';
 import { storeLesson } from '../../support/factories';
-import { createBackup } from '@/services/backup/createBackup';
-import { deleteLesson } from '@/services/database/mutations/lessonMutations';
 
 /** More than two batches. */
 const LESSON_COUNT = 60;

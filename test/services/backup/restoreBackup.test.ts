@@ -1,15 +1,15 @@
-import { createInputFile } from '../../fakes/FakeBackupFileStore';
-import { isWriteStatement } from '../../support/SqlJsConnection';
-import { createBackupText } from '../../support/backupActions';
-import { editBackup, VERSION_1_TEXT } from '../../support/backupFiles';
-import { createTestDatabase } from '../../support/createTestDatabase';
-import { readLesson, storeLesson } from '../../support/factories';
-import { TEST_NOW_MS } from '../../support/testClock';
 import { MAX_BACKUP_BYTES } from '@/domain/backup';
 import { restoreBackup, VALIDATION_FRACTION } from '@/services/backup/restoreBackup';
 import { deleteLesson, updateLesson } from '@/services/database/mutations/lessonMutations';
 import { startRun } from '@/services/database/mutations/runMutations';
 import { findActiveRun } from '@/services/database/queries/findActiveRun';
+import { createInputFile } from '../../fakes/FakeBackupFileStore';
+import { createBackupText } from '../../support/backupActions';
+import { editBackup, VERSION_1_TEXT } from '../../support/backupFiles';
+import { createTestDatabase } from '../../support/createTestDatabase';
+import { readLesson, storeLesson } from '../../support/factories';
+import { isWriteStatement } from '../../support/SqlJsConnection';
+import { TEST_NOW_MS } from '../../support/testClock';
 
 const FIXTURE_FILE = createInputFile(VERSION_1_TEXT);
 const FIXTURE_LESSONS = JSON.parse(VERSION_1_TEXT).lessons;

@@ -1,8 +1,4 @@
 import fc from 'fast-check';
-import { createInputFile } from '../../fakes/FakeBackupFileStore';
-import { createBackupText } from '../../support/backupActions';
-import { createTestDatabase } from '../../support/createTestDatabase';
-import { storeLesson } from '../../support/factories';
 import { FINDING_TYPES, analysisSchema } from '@/domain/ai/analysis';
 import { INTENTS } from '@/domain/lesson';
 import { LEARNING_EVIDENCE_LEVELS, RATING_VALUES } from '@/domain/reflection';
@@ -11,6 +7,10 @@ import { restoreBackup } from '@/services/backup/restoreBackup';
 import { createId } from '@/services/database/createId';
 import { deleteAllData } from '@/services/database/mutations/deleteAllData';
 import { analysisTable } from '@/services/database/repositories/analysisRepository';
+import { createInputFile } from '../../fakes/FakeBackupFileStore';
+import { createBackupText } from '../../support/backupActions';
+import { createTestDatabase } from '../../support/createTestDatabase';
+import { storeLesson } from '../../support/factories';
 
 const text = fc.string({
   maxLength: 12,

@@ -1,9 +1,9 @@
+import { applyDueTransitions } from '@/domain/run';
 import { Database } from '@/services/database/Database';
 import { saveRating } from '@/services/database/mutations/ratingMutations';
 import { saveRun, startRun } from '@/services/database/mutations/runMutations';
 import { moveSegment } from '@/services/database/mutations/segmentMutations';
 import { findActiveRun } from '@/services/database/queries/findActiveRun';
-import { applyDueTransitions } from '@/domain/run';
 import { createTestDatabase } from '../../support/createTestDatabase';
 import { readLesson, storeLesson } from '../../support/factories';
 import { SqlJsConnection } from '../../support/SqlJsConnection';

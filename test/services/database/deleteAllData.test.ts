@@ -1,10 +1,10 @@
-import { createTestDatabase } from '../../support/createTestDatabase';
-import { storeLesson } from '../../support/factories';
-import { TEST_NOW_MS } from '../../support/testClock';
 import { deleteAllData, purgeDeletedRows } from '@/services/database/mutations/deleteAllData';
 import { deleteLesson } from '@/services/database/mutations/lessonMutations';
 import { startRun } from '@/services/database/mutations/runMutations';
 import { updateSettings } from '@/services/database/mutations/settingsMutations';
+import { createTestDatabase } from '../../support/createTestDatabase';
+import { storeLesson } from '../../support/factories';
+import { TEST_NOW_MS } from '../../support/testClock';
 
 const LEARNING_INTENTIONS = 'Confidential note. '.repeat(250);
 

@@ -1,3 +1,7 @@
+import { analyzeLesson } from '@/services/local-model/analyzeLesson';
+import { AppleLocalModel } from '@/services/local-model/AppleLocalModel';
+import { draftLesson } from '@/services/local-model/draftLesson';
+import { ModelUnavailableError } from '@/services/local-model/modelErrors';
 import { FakeAppleNativeModule } from '../../fakes/FakeAppleNativeModule';
 import {
   createAnalysisDocument,
@@ -7,10 +11,6 @@ import {
   SEGMENT_RESPONSE,
 } from '../../support/aiFixtures';
 import { createTaskOptions } from '../../support/modelStubs';
-import { AppleLocalModel } from '@/services/local-model/AppleLocalModel';
-import { analyzeLesson } from '@/services/local-model/analyzeLesson';
-import { draftLesson } from '@/services/local-model/draftLesson';
-import { ModelUnavailableError } from '@/services/local-model/modelErrors';
 
 function createModel(system: FakeAppleNativeModule['system'] = 'available') {
   const nativeModule = Object.assign(new FakeAppleNativeModule(), { system });

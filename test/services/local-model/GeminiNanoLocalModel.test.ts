@@ -1,14 +1,14 @@
 import {
-  CHUNK_INTERVAL_MS,
-  FakeGeminiNanoNativeModule,
-} from '../../fakes/FakeGeminiNanoNativeModule';
-import { settleAfter } from '../../support/modelStubs';
-import {
   CALL_INTERVAL_MS,
   DOWNLOAD_RECHECK_MS,
   GeminiNanoLocalModel,
 } from '@/services/local-model/GeminiNanoLocalModel';
 import { ModelAbortError, ModelUnavailableError } from '@/services/local-model/modelErrors';
+import {
+  CHUNK_INTERVAL_MS,
+  FakeGeminiNanoNativeModule,
+} from '../../fakes/FakeGeminiNanoNativeModule';
+import { settleAfter } from '../../support/modelStubs';
 
 const STREAM_MS = 2 * CHUNK_INTERVAL_MS;
 

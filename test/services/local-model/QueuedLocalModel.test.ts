@@ -1,6 +1,6 @@
-import { createDeferred, createScriptedModel, settleAfter } from '../../support/modelStubs';
-import { GENERATE_TIMEOUT_MS, QueuedLocalModel } from '@/services/local-model/QueuedLocalModel';
 import { ModelAbortError, ModelTimeoutError } from '@/services/local-model/modelErrors';
+import { GENERATE_TIMEOUT_MS, QueuedLocalModel } from '@/services/local-model/QueuedLocalModel';
+import { createDeferred, createScriptedModel, settleAfter } from '../../support/modelStubs';
 
 /** Starts a call that the inner model leaves pending. Its next call resolves with "second". */
 async function startPendingCall() {

@@ -1,7 +1,7 @@
-import { createAnalysisDocument, createFindingsResponse } from '../../support/aiFixtures';
-import { createScriptedModel, createTaskOptions } from '../../support/modelStubs';
 import { analyzeLesson } from '@/services/local-model/analyzeLesson';
 import { ModelAbortError, ModelUnavailableError } from '@/services/local-model/modelErrors';
+import { createAnalysisDocument, createFindingsResponse } from '../../support/aiFixtures';
+import { createScriptedModel, createTaskOptions } from '../../support/modelStubs';
 
 const DOCUMENT = createAnalysisDocument([{}, {}]);
 const NO_FINDING = createFindingsResponse();

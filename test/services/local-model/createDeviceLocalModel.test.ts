@@ -1,8 +1,8 @@
 import { Platform, TurboModuleRegistry } from 'react-native';
-import { FakeAppleNativeModule } from '../../fakes/FakeAppleNativeModule';
-import { FakeGeminiNanoNativeModule } from '../../fakes/FakeGeminiNanoNativeModule';
 import { createDeviceLocalModel } from '@/services/local-model/createDeviceLocalModel';
 import { ModelUnavailableError } from '@/services/local-model/modelErrors';
+import { FakeAppleNativeModule } from '../../fakes/FakeAppleNativeModule';
+import { FakeGeminiNanoNativeModule } from '../../fakes/FakeGeminiNanoNativeModule';
 
 /** Registers the platform's native module under the name that its package uses. */
 function installNativeModule() {

@@ -1,6 +1,4 @@
 import fc from 'fast-check';
-import { createOutlineResponse, LESSON_DETAILS, SEGMENT_RESPONSE } from '../../support/aiFixtures';
-import { createScriptedModel, createTaskOptions } from '../../support/modelStubs';
 import { getTotalPlannedMinutes, segmentContentSchema } from '@/domain/lesson';
 import { draftLesson } from '@/services/local-model/draftLesson';
 import {
@@ -8,6 +6,8 @@ import {
   ModelTimeoutError,
   ModelUnavailableError,
 } from '@/services/local-model/modelErrors';
+import { createOutlineResponse, LESSON_DETAILS, SEGMENT_RESPONSE } from '../../support/aiFixtures';
+import { createScriptedModel, createTaskOptions } from '../../support/modelStubs';
 
 const BRIEF = { details: LESSON_DETAILS, rejectedDrafts: [] };
 const OUTLINE = createOutlineResponse(20, 30);

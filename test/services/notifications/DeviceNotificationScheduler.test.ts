@@ -6,8 +6,8 @@ import {
   setNotificationHandler,
 } from 'expo-notifications';
 import { Platform } from 'react-native';
-import { TEST_NOW_MS } from '../../support/testClock';
 import { DeviceNotificationScheduler } from '@/services/notifications/DeviceNotificationScheduler';
+import { TEST_NOW_MS } from '../../support/testClock';
 
 jest.mock('expo-notifications', () => ({
   AndroidImportance: { HIGH: 6 },

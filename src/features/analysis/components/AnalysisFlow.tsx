@@ -1,16 +1,16 @@
 import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAnalysisRun } from '../hooks/useAnalysisRun';
-import { AnalysisFallback } from './AnalysisFallback';
-import { AnalysisHistory } from './AnalysisHistory';
-import { AnalysisProgressView } from './AnalysisProgressView';
-import { FindingList } from './FindingList';
 import { OnDeviceBadge } from '@/components/OnDeviceBadge';
 import { ErrorState, Screen, ScreenScrollView, TopBar } from '@/design-system';
 import type { Analysis } from '@/domain/ai/analysis';
 import { findLatestAnalysis } from '@/domain/ai/findings';
 import type { LessonDocument } from '@/domain/lesson';
 import { useAppNavigation } from '@/state/navigation';
+import { useAnalysisRun } from '../hooks/useAnalysisRun';
+import { AnalysisFallback } from './AnalysisFallback';
+import { AnalysisHistory } from './AnalysisHistory';
+import { AnalysisProgressView } from './AnalysisProgressView';
+import { FindingList } from './FindingList';
 
 interface AnalysisFlowProps {
   document: LessonDocument;

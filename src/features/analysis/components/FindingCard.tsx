@@ -4,11 +4,11 @@ import Eye from 'lucide-react-native/icons/eye';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FindingActions } from './FindingActions';
-import { SuggestionCard } from './SuggestionCard';
 import { Badge, Card, Row, Stack, Text } from '@/design-system';
 import type { Finding, FindingType } from '@/domain/ai/analysis';
 import type { Segment } from '@/domain/lesson';
+import { FindingActions } from './FindingActions';
+import { SuggestionCard } from './SuggestionCard';
 
 interface FindingCardProps {
   lessonId: string;

@@ -3,7 +3,6 @@ import SearchCheck from 'lucide-react-native/icons/search-check';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FindingCard } from './FindingCard';
 import {
   Button,
   EmptyState,
@@ -20,6 +19,7 @@ import { countOpenFindings } from '@/domain/ai/findings';
 import type { Segment } from '@/domain/lesson';
 import { toCalendarDate } from '@/domain/time';
 import { formatCalendarDate, joinDetails } from '@/services/i18n/formatters';
+import { FindingCard } from './FindingCard';
 
 interface FindingListProps {
   analysis: Analysis;

@@ -1,7 +1,7 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import type { Analysis } from '@/domain/ai/analysis';
-import { useServices } from '@/services/ServicesContext';
 import { listAnalyses } from '@/services/database/repositories/analysisRepository';
+import { useServices } from '@/services/ServicesContext';
 import { queryKeys } from '@/state/queryKeys';
 
 /** The lesson's analyses, newest first. */

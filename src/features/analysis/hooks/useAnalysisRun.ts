@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import type { AnalysisResult } from '@/domain/ai/findings';
 import type { LessonDocument } from '@/domain/lesson';
-import { useServices } from '@/services/ServicesContext';
 import { saveAnalysis } from '@/services/database/mutations/analysisMutations';
 import { type AnalysisProgress, analyzeLesson } from '@/services/local-model/analyzeLesson';
+import { useServices } from '@/services/ServicesContext';
 import { useAbortController } from '@/state/useAbortController';
 import { useLessonMutation } from '@/state/useLessonMutation';
 

@@ -1,12 +1,12 @@
 import ListPlus from 'lucide-react-native/icons/list-plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AnalysisFlow } from '../components/AnalysisFlow';
-import { useAnalysesQuery } from '../hooks/useAnalysesQuery';
 import { Button, EmptyState, ErrorState, Screen, ScreenScrollView, TopBar } from '@/design-system';
 import { getAnalyzableOutcomes } from '@/domain/ai/segmentEvidence';
 import { type RouteProps, useAppNavigation, useOpenLesson } from '@/state/navigation';
 import { useLessonDocument } from '@/state/useLessonDocument';
+import { AnalysisFlow } from '../components/AnalysisFlow';
+import { useAnalysesQuery } from '../hooks/useAnalysesQuery';
 
 export function AnalysisScreen({ route }: RouteProps<'Analysis'>): ReactElement {
   const { lessonId } = route.params;

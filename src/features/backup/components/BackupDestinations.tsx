@@ -8,8 +8,6 @@ import Share2 from 'lucide-react-native/icons/share-2';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
-import { formatFileSize } from '../formatters';
-import { TaskMessage } from './TaskMessage';
 import { MutationErrorNotice } from '@/components/MutationErrorNotice';
 import {
   Button,
@@ -23,6 +21,8 @@ import {
 import type { Backup } from '@/services/backup/createBackup';
 import { joinDetails } from '@/services/i18n/formatters';
 import { useSettingsMutation } from '@/state/useSettings';
+import { formatFileSize } from '../formatters';
+import { TaskMessage } from './TaskMessage';
 
 type Destination = 'shareSheet' | 'directory';
 

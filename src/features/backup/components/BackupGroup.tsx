@@ -2,15 +2,15 @@ import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import HardDriveDownload from 'lucide-react-native/icons/hard-drive-download';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Hint, ListGroup, ListRow, Stack } from '@/design-system';
+import { type Backup, createBackup } from '@/services/backup/createBackup';
+import { useServices } from '@/services/ServicesContext';
+import { useSettings } from '@/state/useSettings';
+import { useToday } from '@/state/useToday';
 import { formatLastBackup } from '../formatters';
 import { useCancellableTask } from '../hooks/useCancellableTask';
 import { BackupSheet } from './BackupSheet';
 import { RestoreSheet } from './RestoreSheet';
-import { Hint, ListGroup, ListRow, Stack } from '@/design-system';
-import { useServices } from '@/services/ServicesContext';
-import { type Backup, createBackup } from '@/services/backup/createBackup';
-import { useSettings } from '@/state/useSettings';
-import { useToday } from '@/state/useToday';
 
 export function BackupGroup(): ReactElement {
   const { t } = useTranslation();

@@ -2,12 +2,12 @@ import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Button, EmptyState, Sheet } from '@/design-system';
+import type { Backup } from '@/services/backup/createBackup';
 import type { TaskState } from '../hooks/useCancellableTask';
 import { BackupDestinations } from './BackupDestinations';
 import { TaskMessage } from './TaskMessage';
 import { TaskProgress } from './TaskProgress';
-import { Button, EmptyState, Sheet } from '@/design-system';
-import type { Backup } from '@/services/backup/createBackup';
 
 interface BackupSheetProps {
   state: TaskState<Backup>;

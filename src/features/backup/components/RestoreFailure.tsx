@@ -4,10 +4,10 @@ import FolderOpen from 'lucide-react-native/icons/folder-open';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatFileSize } from '../formatters';
-import { TaskMessage } from './TaskMessage';
 import { Button, Hint } from '@/design-system';
 import { BackupFileError, type BackupProblem, MAX_BACKUP_BYTES } from '@/domain/backup';
+import { formatFileSize } from '../formatters';
+import { TaskMessage } from './TaskMessage';
 
 interface RestoreFailureProps {
   error: unknown;

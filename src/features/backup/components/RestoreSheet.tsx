@@ -2,12 +2,12 @@ import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Button, EmptyState, Sheet } from '@/design-system';
+import { VALIDATION_FRACTION } from '@/services/backup/restoreBackup';
 import { useRestoreTask } from '../hooks/useRestoreTask';
 import { RestoreFailure } from './RestoreFailure';
 import { RestoreSummary } from './RestoreSummary';
 import { TaskProgress } from './TaskProgress';
-import { Button, EmptyState, Sheet } from '@/design-system';
-import { VALIDATION_FRACTION } from '@/services/backup/restoreBackup';
 
 interface RestoreSheetProps {
   onClose: () => void;

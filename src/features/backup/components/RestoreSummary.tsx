@@ -1,9 +1,9 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TaskMessage } from './TaskMessage';
 import { Button, Card, StatisticRow } from '@/design-system';
 import type { RestoreCounts } from '@/services/backup/restoreBackup';
+import { TaskMessage } from './TaskMessage';
 
 interface RestoreSummaryProps {
   counts: RestoreCounts;

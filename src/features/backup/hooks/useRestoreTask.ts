@@ -1,8 +1,8 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { type CancellableTask, useCancellableTask } from './useCancellableTask';
-import { useServices } from '@/services/ServicesContext';
-import type { TaskOptions } from '@/services/backup/TaskOptions';
 import { restoreBackup, type RestoreCounts } from '@/services/backup/restoreBackup';
+import type { TaskOptions } from '@/services/backup/TaskOptions';
+import { useServices } from '@/services/ServicesContext';
+import { type CancellableTask, useCancellableTask } from './useCancellableTask';
 
 interface RestoreTask extends Omit<CancellableTask<RestoreCounts>, 'start'> {
   /** Opens the file picker, and restores the picked file. */

@@ -1,12 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { FormStateSubscribe } from 'react-hook-form';
-import { useDraftGeneration } from '../hooks/useDraftGeneration';
-import { DraftForm } from './DraftForm';
-import { DraftPreview } from './DraftPreview';
-import { DraftProgressView } from './DraftProgressView';
-import { DraftUnavailable } from './DraftUnavailable';
-import { OnDeviceBadge } from '@/components/OnDeviceBadge';
 import { DiscardGuard, useValidatedForm } from '@/components/form';
+import { OnDeviceBadge } from '@/components/OnDeviceBadge';
 import { Screen, TopBar } from '@/design-system';
 import {
   draftFormSchema,
@@ -20,6 +15,11 @@ import { useAppNavigation, useOpenLesson } from '@/state/navigation';
 import { useLessonCreationMutation } from '@/state/useLessonMutation';
 import { useModelAvailability } from '@/state/useModelAvailability';
 import { useOneTimeAction } from '@/state/useOneTimeAction';
+import { useDraftGeneration } from '../hooks/useDraftGeneration';
+import { DraftForm } from './DraftForm';
+import { DraftPreview } from './DraftPreview';
+import { DraftProgressView } from './DraftProgressView';
+import { DraftUnavailable } from './DraftUnavailable';
 
 interface DraftFlowProps {
   destination: PlanDestination;

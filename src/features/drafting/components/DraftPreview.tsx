@@ -4,10 +4,6 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { AcceptDraftDialog } from './AcceptDraftDialog';
-import { DraftHeading } from './DraftHeading';
-import { DraftSegmentCard } from './DraftSegmentCard';
-import { DraftSegmentDetails } from './DraftSegmentDetails';
 import { GanttStrip } from '@/components/GanttStrip';
 import {
   Button,
@@ -22,6 +18,10 @@ import {
 import type { LessonDetails, SegmentContent } from '@/domain/lesson';
 import { MAX_SEGMENT_COUNT } from '@/domain/limits';
 import type { SaveDraftInput } from '@/services/database/mutations/saveDraft';
+import { AcceptDraftDialog } from './AcceptDraftDialog';
+import { DraftHeading } from './DraftHeading';
+import { DraftSegmentCard } from './DraftSegmentCard';
+import { DraftSegmentDetails } from './DraftSegmentDetails';
 
 interface DraftPreviewProps {
   details: LessonDetails;

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { DraftHeading } from './DraftHeading';
-import { DraftSegmentCard } from './DraftSegmentCard';
-import { OutlineSkeleton } from './OutlineSkeleton';
-import { SkeletonLines } from './SkeletonLines';
 import { ModelProgress } from '@/components/ModelProgress';
 import { Button, ScreenFooter, ScreenScrollView, Stack } from '@/design-system';
 import type { LessonDetails } from '@/domain/lesson';
 import type { DraftProgress } from '@/services/local-model/draftLesson';
+import { DraftHeading } from './DraftHeading';
+import { DraftSegmentCard } from './DraftSegmentCard';
+import { OutlineSkeleton } from './OutlineSkeleton';
+import { SkeletonLines } from './SkeletonLines';
 
 interface DraftProgressViewProps {
   details: LessonDetails;

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SkeletonLines } from './SkeletonLines';
 import { Card, radii, Row, Stack, useTheme } from '@/design-system';
+import { SkeletonLines } from './SkeletonLines';
 
 const CARD_OPACITIES = [1, 0.75, 0.5, 0.25];
 

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import type { LessonDetails, SegmentContent } from '@/domain/lesson';
-import { useServices } from '@/services/ServicesContext';
 import { draftLesson, type DraftProgress } from '@/services/local-model/draftLesson';
 import { ModelUnavailableError } from '@/services/local-model/modelErrors';
+import { useServices } from '@/services/ServicesContext';
 import { useAbortController } from '@/state/useAbortController';
 import { useMarkModelUnavailable } from '@/state/useModelAvailability';
 

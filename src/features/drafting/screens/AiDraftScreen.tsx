@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { DraftFlow } from '../components/DraftFlow';
 import { LessonDocumentLoader } from '@/components/LessonDocumentLoader';
 import { getLessonDetails } from '@/domain/lesson';
 import type { RouteProps } from '@/state/navigation';
 import { useLessonDocument } from '@/state/useLessonDocument';
+import { DraftFlow } from '../components/DraftFlow';
 
 interface StoredLessonDraftFlowProps {
   lessonId: string;

@@ -1,11 +1,11 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import { Fragment, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Button, Divider, EmptyState, Hint, SearchField, useAnnouncement } from '@/design-system';
+import { type Checkpoint, type Guideline, searchGuidelines } from '@/domain/udl';
 import { CheckpointRow } from './CheckpointRow';
 import { GuidelineGroup } from './GuidelineGroup';
 import { PrincipleCard } from './PrincipleCard';
-import { Button, Divider, EmptyState, Hint, SearchField, useAnnouncement } from '@/design-system';
-import { type Checkpoint, type Guideline, searchGuidelines } from '@/domain/udl';
 
 interface CheckpointBrowserProps {
   /** Makes the browser a multi-select picker. */

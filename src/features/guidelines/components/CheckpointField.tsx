@@ -3,8 +3,6 @@ import X from 'lucide-react-native/icons/x';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
-import { CheckpointBrowser } from './CheckpointBrowser';
-import { GuidelinesAttribution } from './GuidelinesAttribution';
 import { CheckpointLabel } from '@/components/CheckpointLabel';
 import {
   Button,
@@ -19,6 +17,8 @@ import {
   Stack,
 } from '@/design-system';
 import { type Checkpoint, getCheckpoints } from '@/domain/udl';
+import { CheckpointBrowser } from './CheckpointBrowser';
+import { GuidelinesAttribution } from './GuidelinesAttribution';
 
 interface CheckpointFieldProps {
   checkpointIds: readonly string[];

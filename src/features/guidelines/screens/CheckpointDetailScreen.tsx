@@ -1,9 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { CheckpointRow } from '../components/CheckpointRow';
-import { GuidelinesAttribution } from '../components/GuidelinesAttribution';
-import { PrincipleCard } from '../components/PrincipleCard';
 import {
   Badge,
   Hint,
@@ -19,6 +16,9 @@ import {
 } from '@/design-system';
 import { getCheckpointPath } from '@/domain/udl';
 import { type RouteProps, useAppNavigation } from '@/state/navigation';
+import { CheckpointRow } from '../components/CheckpointRow';
+import { GuidelinesAttribution } from '../components/GuidelinesAttribution';
+import { PrincipleCard } from '../components/PrincipleCard';
 
 export function CheckpointDetailScreen({ route }: RouteProps<'CheckpointDetail'>): ReactElement {
   const { t } = useTranslation();

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { CheckpointBrowser } from '../components/CheckpointBrowser';
-import { GuidelinesAttribution } from '../components/GuidelinesAttribution';
 import { PageTitle, Screen, ScreenScrollView, spacing, Stack } from '@/design-system';
 import { useAppNavigation } from '@/state/navigation';
+import { CheckpointBrowser } from '../components/CheckpointBrowser';
+import { GuidelinesAttribution } from '../components/GuidelinesAttribution';
 
 export function GuidelinesScreen(): ReactElement {
   const { t } = useTranslation();

@@ -1,11 +1,11 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Bar } from './Bar';
-import { ChartCard } from './ChartCard';
 import { CheckpointLabel } from '@/components/CheckpointLabel';
 import { PRINCIPLE_COLORS } from '@/components/principleColors';
 import { Hint, Row, SegmentedControl, Stack, Text, useTheme } from '@/design-system';
 import { CHECKPOINT_SOURCES, type CheckpointSource, type Insights } from '@/domain/insights';
+import { Bar } from './Bar';
+import { ChartCard } from './ChartCard';
 
 interface CheckpointRankingCardProps {
   rankings: Insights['checkpointRankings'];

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { getIntentAppearance } from '@/components/intentAppearance';
+import type { IntentMean, Sample } from '@/domain/insights';
 import { formatMeanRating, formatSampleSize } from '../formatters';
 import { MAX_RATING } from '../ratingRange';
 import { Bar } from './Bar';
 import { ChartCard } from './ChartCard';
 import { IntentRow } from './IntentRow';
 import { TooFewLessonsCard } from './TooFewLessonsCard';
-import { getIntentAppearance } from '@/components/intentAppearance';
-import type { IntentMean, Sample } from '@/domain/insights';
 
 interface EngagementByIntentCardProps {
   means: readonly IntentMean[];

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Card, StatisticRow } from '@/design-system';
+import type { Insights } from '@/domain/insights';
 import { formatMeanRating, formatOverrun } from '../formatters';
 import { CheckpointRankingCard } from './CheckpointRankingCard';
 import { EngagementByIntentCard } from './EngagementByIntentCard';
 import { OverrunByIntentCard } from './OverrunByIntentCard';
 import { TrendCard } from './TrendCard';
-import { Card, StatisticRow } from '@/design-system';
-import type { Insights } from '@/domain/insights';
 
 interface InsightCardsProps {
   insights: Insights;

@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatSegmentCount } from '../formatters';
 import { IntentTile } from '@/components/IntentTile';
 import { Row, Stack, Text } from '@/design-system';
 import type { Intent } from '@/domain/lesson';
+import { formatSegmentCount } from '../formatters';
 
 interface IntentRowProps {
   intent: Intent | null;

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useTheme } from '@/design-system';
+import type { IntentMean, Sample } from '@/domain/insights';
 import { formatOverrun, formatSampleSize } from '../formatters';
 import { Bar } from './Bar';
 import { ChartCard } from './ChartCard';
 import { IntentRow } from './IntentRow';
 import { TooFewLessonsCard } from './TooFewLessonsCard';
-import { useTheme } from '@/design-system';
-import type { IntentMean, Sample } from '@/domain/insights';
 
 interface OverrunByIntentCardProps {
   means: readonly IntentMean[];

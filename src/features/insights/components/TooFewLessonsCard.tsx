@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ChartCard } from './ChartCard';
 import { ProgressBar } from '@/design-system';
 import { MIN_LESSON_COUNT } from '@/domain/insights';
+import { ChartCard } from './ChartCard';
 
 interface TooFewLessonsCardProps {
   title: string;

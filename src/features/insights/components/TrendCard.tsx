@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { EngagementTrend, Sample } from '@/domain/insights';
 import { formatMeanRating, formatPeriod, formatSampleSize } from '../formatters';
 import { ChartCard } from './ChartCard';
 import { TooFewLessonsCard } from './TooFewLessonsCard';
 import { TrendChart } from './TrendChart';
 import { TrendFigures } from './TrendFigures';
-import type { EngagementTrend, Sample } from '@/domain/insights';
 
 interface TrendCardProps {
   trend: EngagementTrend;

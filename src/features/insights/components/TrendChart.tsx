@@ -1,10 +1,10 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Circle, G, Line, Polygon, Polyline, Svg, Text as SvgText } from 'react-native-svg';
-import { MAX_RATING, MIN_RATING } from '../ratingRange';
 import { applyOpacity, Row, Text, typography, useTheme } from '@/design-system';
 import type { TrendPoint } from '@/domain/insights';
 import { RATING_VALUES } from '@/domain/reflection';
+import { MAX_RATING, MIN_RATING } from '../ratingRange';
 
 interface TrendChartProps {
   points: readonly TrendPoint[];

@@ -2,10 +2,10 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatMeanRating, formatPeriod, formatSegmentCount } from '../formatters';
 import { Button, Row, Stack, Text } from '@/design-system';
 import type { EngagementTrend } from '@/domain/insights';
 import { joinDetails } from '@/services/i18n/formatters';
+import { formatMeanRating, formatPeriod, formatSegmentCount } from '../formatters';
 
 interface TrendFiguresProps {
   trend: EngagementTrend;

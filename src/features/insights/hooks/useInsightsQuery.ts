@@ -1,7 +1,7 @@
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { createInsights, type Insights } from '@/domain/insights';
-import { useServices } from '@/services/ServicesContext';
 import { getInsightTotals } from '@/services/database/queries/getInsightTotals';
+import { useServices } from '@/services/ServicesContext';
 import { queryKeys } from '@/state/queryKeys';
 
 export function useInsightsQuery(classKey: string | null): UseQueryResult<Insights> {

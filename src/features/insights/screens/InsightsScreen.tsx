@@ -1,9 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import { InsightCards } from '../components/InsightCards';
-import { TooFewLessonsState } from '../components/TooFewLessonsState';
-import { useInsightsQuery } from '../hooks/useInsightsQuery';
 import { ClassFilter } from '@/components/ClassFilter';
 import {
   ErrorState,
@@ -18,6 +15,9 @@ import { MIN_LESSON_COUNT } from '@/domain/insights';
 import { joinDetails } from '@/services/i18n/formatters';
 import { type RouteProps, useAppNavigation } from '@/state/navigation';
 import { useLessonNames } from '@/state/useLessonNames';
+import { InsightCards } from '../components/InsightCards';
+import { TooFewLessonsState } from '../components/TooFewLessonsState';
+import { useInsightsQuery } from '../hooks/useInsightsQuery';
 
 export function InsightsScreen({ route }: RouteProps<'Insights'>): ReactElement {
   const { t } = useTranslation();

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDeleteLessonMutation } from '../hooks/useDeleteLessonMutation';
 import { DeleteDialog } from '@/components/DeleteDialog';
 import type { Lesson } from '@/domain/lesson';
 import { useIsLessonRunning } from '@/state/runStore';
+import { useDeleteLessonMutation } from '../hooks/useDeleteLessonMutation';
 
 interface DeleteLessonDialogProps {
   lesson: Pick<Lesson, 'id' | 'title'>;

@@ -1,14 +1,14 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { StatusBadge } from './StatusBadge';
-import { SwipeToDelete } from './SwipeToDelete';
 import { GanttStrip } from '@/components/GanttStrip';
 import { Card, Pressable, Row, spacing, Stack, Text } from '@/design-system';
 import { getTotalPlannedMinutes, type LessonSummary } from '@/domain/lesson';
 import { StartLessonButton } from '@/features/teaching';
 import { formatCalendarDate, formatMinutes, joinDetails } from '@/services/i18n/formatters';
 import { useOpenLesson } from '@/state/navigation';
+import { StatusBadge } from './StatusBadge';
+import { SwipeToDelete } from './SwipeToDelete';
 
 interface LessonCardProps {
   lesson: LessonSummary;

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import type { LessonEditor } from '../hooks/useLessonEditor';
-import { NameSuggestions } from './NameSuggestions';
 import { FormMinutesField, FormTextField } from '@/components/form';
 import { Stack } from '@/design-system';
 import { TARGET_MINUTES_RANGE } from '@/domain/limits';
 import { useServices } from '@/services/ServicesContext';
+import type { LessonEditor } from '../hooks/useLessonEditor';
+import { NameSuggestions } from './NameSuggestions';
 
 interface LessonFieldsProps {
   form: LessonEditor['form'];

@@ -2,11 +2,11 @@ import { useScrollToTop } from '@react-navigation/native';
 import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
-import { DeleteLessonDialog } from './DeleteLessonDialog';
-import { LessonCard } from './LessonCard';
 import { spacing, Stack, Text } from '@/design-system';
 import { findNextLesson, getDateGroup, type LessonSummary } from '@/domain/lesson';
 import type { CalendarDate } from '@/domain/time';
+import { DeleteLessonDialog } from './DeleteLessonDialog';
+import { LessonCard } from './LessonCard';
 
 interface LessonListProps {
   lessons: readonly LessonSummary[];

@@ -5,10 +5,10 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { DeleteLessonDialog } from './DeleteLessonDialog';
 import { IconButton, ListGroup, ListRow, Sheet } from '@/design-system';
 import { useAppNavigation } from '@/state/navigation';
 import { useIsLessonRunning } from '@/state/runStore';
+import { DeleteLessonDialog } from './DeleteLessonDialog';
 
 interface LessonMenuProps {
   lessonId: string;

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { LessonMenu } from './LessonMenu';
-import { StatusBadge } from './StatusBadge';
 import { ErrorNotice, spacing, TopBar } from '@/design-system';
 import { useAppNavigation } from '@/state/navigation';
 import { useLessonDocumentQuery } from '@/state/useLessonDocument';
+import { LessonMenu } from './LessonMenu';
+import { StatusBadge } from './StatusBadge';
 
 interface LessonTopBarProps {
   lessonId: string;

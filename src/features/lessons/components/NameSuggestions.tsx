@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
-import type { LessonEditor } from '../hooks/useLessonEditor';
 import { Chip, spacing } from '@/design-system';
 import { getNameKey } from '@/domain/text';
 import type { LessonNameField } from '@/services/database/queries/listLessonNames';
 import { useLessonNames } from '@/state/useLessonNames';
+import type { LessonEditor } from '../hooks/useLessonEditor';
 
 interface NameSuggestionsProps {
   form: LessonEditor['form'];

@@ -1,10 +1,10 @@
 import CornerDownRight from 'lucide-react-native/icons/corner-down-right';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { usePreviousActionStepQuery } from '../hooks/usePreviousActionStepQuery';
 import { Card, Icon, Row, Text } from '@/design-system';
 import { formatCalendarDate } from '@/services/i18n/formatters';
 import { useLessonDocument } from '@/state/useLessonDocument';
+import { usePreviousActionStepQuery } from '../hooks/usePreviousActionStepQuery';
 
 interface PreviousStepCardProps {
   lessonId: string;

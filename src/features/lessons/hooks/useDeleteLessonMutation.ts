@@ -1,6 +1,6 @@
 import { useMutation, type UseMutationResult, useQueryClient } from '@tanstack/react-query';
-import { useServices } from '@/services/ServicesContext';
 import { deleteLesson } from '@/services/database/mutations/lessonMutations';
+import { useServices } from '@/services/ServicesContext';
 import { queryKeys } from '@/state/queryKeys';
 import { setActiveRun, useRunStore } from '@/state/runStore';
 

@@ -6,13 +6,13 @@ import {
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
 import type { LessonSummary } from '@/domain/lesson';
-import { useServices } from '@/services/ServicesContext';
 import {
   LESSON_PAGE_SIZE,
   type LessonCursor,
   type LessonFilter,
   listLessonSummaries,
 } from '@/services/database/queries/listLessonSummaries';
+import { useServices } from '@/services/ServicesContext';
 import { queryKeys } from '@/state/queryKeys';
 
 interface LessonList {

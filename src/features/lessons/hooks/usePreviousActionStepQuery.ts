@@ -1,10 +1,10 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import type { Lesson } from '@/domain/lesson';
-import { useServices } from '@/services/ServicesContext';
 import {
   findPreviousActionStep,
   type PreviousActionStep,
 } from '@/services/database/queries/findPreviousActionStep';
+import { useServices } from '@/services/ServicesContext';
 import { queryKeys } from '@/state/queryKeys';
 
 export function usePreviousActionStepQuery(

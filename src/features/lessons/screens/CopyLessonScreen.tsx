@@ -1,8 +1,6 @@
 import Copy from 'lucide-react-native/icons/copy';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { LessonFields } from '../components/LessonFields';
-import { useLessonEditor } from '../hooks/useLessonEditor';
 import { EditorScreen } from '@/components/form';
 import { Button, Hint } from '@/design-system';
 import { getCopyDetails } from '@/domain/lesson';
@@ -11,6 +9,8 @@ import { type RouteProps, useOpenLesson } from '@/state/navigation';
 import { useLessonDocument } from '@/state/useLessonDocument';
 import { useLessonCreationMutation } from '@/state/useLessonMutation';
 import { useToday } from '@/state/useToday';
+import { LessonFields } from '../components/LessonFields';
+import { useLessonEditor } from '../hooks/useLessonEditor';
 
 export function CopyLessonScreen({ route }: RouteProps<'CopyLesson'>): ReactElement {
   const sourceLessonId = route.params.lessonId;

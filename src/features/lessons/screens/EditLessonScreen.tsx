@@ -1,7 +1,5 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { LessonFields } from '../components/LessonFields';
-import { useLessonEditor } from '../hooks/useLessonEditor';
 import { EditorScreen } from '@/components/form';
 import { Button } from '@/design-system';
 import { getLessonDetails } from '@/domain/lesson';
@@ -9,6 +7,8 @@ import { updateLesson } from '@/services/database/mutations/lessonMutations';
 import type { RouteProps } from '@/state/navigation';
 import { useLessonDocument } from '@/state/useLessonDocument';
 import { useLessonMutation } from '@/state/useLessonMutation';
+import { LessonFields } from '../components/LessonFields';
+import { useLessonEditor } from '../hooks/useLessonEditor';
 
 export function EditLessonScreen({ route }: RouteProps<'EditLesson'>): ReactElement {
   const { lessonId } = route.params;

@@ -2,17 +2,17 @@ import { type ReactElement, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Screen, spacing, Stack } from '@/design-system';
+import { PlanActions, PlanTotal, SegmentList } from '@/features/planning';
+import { ReflectSection } from '@/features/reflection';
+import { RunBanner, TeachSection } from '@/features/teaching';
+import type { RouteProps } from '@/state/navigation';
 import { LessonTitle } from '../components/LessonTitle';
 import { LessonTopBar } from '../components/LessonTopBar';
 import { PreviousStepCard } from '../components/PreviousStepCard';
 import { SectionControl } from '../components/SectionControl';
 import { useSectionScroll } from '../hooks/useSectionScroll';
 import { SECTION_CONTROL_HEIGHT } from '../sectionOffsets';
-import { Screen, spacing, Stack } from '@/design-system';
-import { PlanActions, PlanTotal, SegmentList } from '@/features/planning';
-import { ReflectSection } from '@/features/reflection';
-import { RunBanner, TeachSection } from '@/features/teaching';
-import type { RouteProps } from '@/state/navigation';
 
 /** One list: its rows are the plan's segments, and its footer holds Teach and Reflect. */
 export function LessonDocumentScreen({ route }: RouteProps<'LessonDocument'>): ReactElement {

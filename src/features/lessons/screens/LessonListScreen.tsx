@@ -4,9 +4,6 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { LessonList } from '../components/LessonList';
-import { NoLessonsState } from '../components/NoLessonsState';
-import { useLessonListQuery } from '../hooks/useLessonListQuery';
 import { ClassFilter } from '@/components/ClassFilter';
 import {
   Button,
@@ -25,6 +22,9 @@ import { formatCalendarDate } from '@/services/i18n/formatters';
 import { useAppNavigation } from '@/state/navigation';
 import { useLessonNames } from '@/state/useLessonNames';
 import { useToday } from '@/state/useToday';
+import { LessonList } from '../components/LessonList';
+import { NoLessonsState } from '../components/NoLessonsState';
+import { useLessonListQuery } from '../hooks/useLessonListQuery';
 
 export function LessonListScreen(): ReactElement {
   const { t } = useTranslation();

@@ -2,8 +2,6 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { LessonFields } from '../components/LessonFields';
-import { useLessonEditor } from '../hooks/useLessonEditor';
 import { EditorScreen } from '@/components/form';
 import { Button, Row } from '@/design-system';
 import { DEFAULT_TARGET_MINUTES } from '@/domain/limits';
@@ -11,6 +9,8 @@ import { createLesson } from '@/services/database/mutations/lessonMutations';
 import { type RouteProps, useAppNavigation, useOpenLesson } from '@/state/navigation';
 import { useLessonCreationMutation } from '@/state/useLessonMutation';
 import { useToday } from '@/state/useToday';
+import { LessonFields } from '../components/LessonFields';
+import { useLessonEditor } from '../hooks/useLessonEditor';
 
 export function NewLessonScreen({ route }: RouteProps<'NewLesson'>): ReactElement {
   const { mainAction } = route.params;

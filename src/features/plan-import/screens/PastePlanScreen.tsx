@@ -2,11 +2,11 @@ import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, useWindowDimensions } from 'react-native';
-import { NotationExamples } from '../components/NotationExamples';
-import { pasteFormSchema } from '../pasteFormSchema';
 import { EditorScreen, FormTextField, useEditor } from '@/components/form';
 import { Button } from '@/design-system';
 import { type RouteProps, useAppNavigation } from '@/state/navigation';
+import { NotationExamples } from '../components/NotationExamples';
+import { pasteFormSchema } from '../pasteFormSchema';
 
 /** A long plan scrolls inside the field, so that its error message stays above the keyboard. */
 const FIELD_HEIGHT_FRACTION = 0.28;

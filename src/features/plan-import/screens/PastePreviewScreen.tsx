@@ -1,9 +1,7 @@
 import Info from 'lucide-react-native/icons/info';
 import { type ReactElement, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ParsedSegmentCard } from '../components/ParsedSegmentCard';
 import { PlanTotalBar } from '@/components/PlanTotalBar';
-import { UnusedLines } from '../components/UnusedLines';
 import {
   Button,
   ErrorNotice,
@@ -23,6 +21,8 @@ import { type RouteProps, useAppNavigation, useOpenLesson } from '@/state/naviga
 import { useLessonDocument } from '@/state/useLessonDocument';
 import { useLessonCreationMutation } from '@/state/useLessonMutation';
 import { useOneTimeAction } from '@/state/useOneTimeAction';
+import { ParsedSegmentCard } from '../components/ParsedSegmentCard';
+import { UnusedLines } from '../components/UnusedLines';
 
 export function PastePreviewScreen({ route }: RouteProps<'PastePreview'>): ReactElement {
   const { lessonId, plan } = route.params;

@@ -3,12 +3,12 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { PlanSources } from './PlanSources';
 import { Button, Hint, spacing, Stack } from '@/design-system';
 import { MAX_SEGMENT_COUNT } from '@/domain/limits';
 import { useAppNavigation } from '@/state/navigation';
 import { useIsLessonRunning } from '@/state/runStore';
 import { useLessonDocument } from '@/state/useLessonDocument';
+import { PlanSources } from './PlanSources';
 
 interface PlanActionsProps {
   lessonId: string;

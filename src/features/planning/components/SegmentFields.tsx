@@ -3,13 +3,13 @@ import Monitor from 'lucide-react-native/icons/monitor';
 import type { ReactElement } from 'react';
 import { Controller, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { MaterialsField } from './MaterialsField';
-import { IntentTile } from '@/components/IntentTile';
 import { FormMinutesField, FormTextField } from '@/components/form';
+import { IntentTile } from '@/components/IntentTile';
 import { SelectField } from '@/design-system';
 import { INTENTS, type SegmentContent, type SegmentFormValues } from '@/domain/lesson';
 import { SEGMENT_MINUTES_RANGE } from '@/domain/limits';
 import { CheckpointField } from '@/features/guidelines';
+import { MaterialsField } from './MaterialsField';
 
 interface SegmentFieldsProps {
   form: UseFormReturn<SegmentFormValues, unknown, SegmentContent>;

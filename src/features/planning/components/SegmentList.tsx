@@ -4,12 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import DraggableFlatList, { type RenderItemParams } from 'react-native-draggable-flatlist';
 import type { FlatList } from 'react-native-gesture-handler';
 import type { SharedValue } from 'react-native-reanimated';
-import { useSegmentOrder } from '../hooks/useSegmentOrder';
-import { SegmentRow } from './SegmentRow';
 import { ErrorNotice, spacing, triggerHaptic } from '@/design-system';
 import { getStartMinutes, type Segment } from '@/domain/lesson';
 import { MAX_SEGMENT_COUNT } from '@/domain/limits';
 import { useIsLessonRunning } from '@/state/runStore';
+import { useSegmentOrder } from '../hooks/useSegmentOrder';
+import { SegmentRow } from './SegmentRow';
 
 export type SegmentListHandle = FlatList<Segment>;
 

@@ -1,8 +1,6 @@
 import CopyPlus from 'lucide-react-native/icons/copy-plus';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { DeleteSegmentButton } from '../components/DeleteSegmentButton';
-import { SegmentFields } from '../components/SegmentFields';
 import { EditorScreen, useEditor } from '@/components/form';
 import { Button } from '@/design-system';
 import { createSegmentContent, getSegmentFormValues, segmentFormSchema } from '@/domain/lesson';
@@ -16,6 +14,8 @@ import type { RouteProps } from '@/state/navigation';
 import { useIsLessonRunning } from '@/state/runStore';
 import { useLessonDocument } from '@/state/useLessonDocument';
 import { useLessonMutation } from '@/state/useLessonMutation';
+import { DeleteSegmentButton } from '../components/DeleteSegmentButton';
+import { SegmentFields } from '../components/SegmentFields';
 
 const NEW_SEGMENT = createSegmentContent({ title: '', plannedMinutes: 10 });
 

@@ -2,11 +2,11 @@ import { type NavigationAction, usePreventRemove } from '@react-navigation/nativ
 import Check from 'lucide-react-native/icons/check';
 import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type AutosaveOptions, type TextValues, useAutosave } from '../hooks/useAutosave';
 import { DiscardDialog } from '@/components/form';
 import { ErrorNotice, Hint } from '@/design-system';
 import { MAX_TEXT_LENGTH } from '@/domain/limits';
 import { useAppNavigation } from '@/state/navigation';
+import { type AutosaveOptions, type TextValues, useAutosave } from '../hooks/useAutosave';
 
 /**
  * Autosaves `form` and shows the outcome. Leaving the screen waits for the save, and asks before

@@ -2,13 +2,13 @@ import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { Controller, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StrategySuggestions } from './StrategySuggestions';
-import { IntentTile } from '@/components/IntentTile';
 import { FormTextField } from '@/components/form';
+import { IntentTile } from '@/components/IntentTile';
 import { SelectField } from '@/design-system';
 import type { Segment } from '@/domain/lesson';
 import type { BarrierContent } from '@/domain/reflection';
 import { CheckpointField } from '@/features/guidelines';
+import { StrategySuggestions } from './StrategySuggestions';
 
 interface BarrierFieldsProps {
   form: UseFormReturn<BarrierContent>;

@@ -1,10 +1,10 @@
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BarrierCard } from './BarrierCard';
 import { Button, Hint, SectionHeading, Stack } from '@/design-system';
 import { useAppNavigation } from '@/state/navigation';
 import { useLessonDocument } from '@/state/useLessonDocument';
+import { BarrierCard } from './BarrierCard';
 
 interface BarrierListProps {
   lessonId: string;

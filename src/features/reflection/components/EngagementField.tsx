@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSegmentRating } from '../hooks/useSegmentRating';
-import { RatingScale } from './RatingScale';
 import { MutationErrorNotice } from '@/components/MutationErrorNotice';
 import { Field, ListGroup, Stack, SwitchRow } from '@/design-system';
 import type { Segment } from '@/domain/lesson';
 import { canSkipSegment, getSegmentCoverage } from '@/domain/reflection';
 import { useLessonDocument } from '@/state/useLessonDocument';
+import { useSegmentRating } from '../hooks/useSegmentRating';
+import { RatingScale } from './RatingScale';
 
 interface EngagementFieldProps {
   segment: Segment;

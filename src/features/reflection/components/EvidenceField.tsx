@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSegmentRating } from '../hooks/useSegmentRating';
 import { MutationErrorNotice } from '@/components/MutationErrorNotice';
 import { Chip, Field, Row } from '@/design-system';
 import type { Segment } from '@/domain/lesson';
 import { LEARNING_EVIDENCE_LEVELS } from '@/domain/reflection';
+import { useSegmentRating } from '../hooks/useSegmentRating';
 
 interface EvidenceFieldProps {
   segment: Segment;

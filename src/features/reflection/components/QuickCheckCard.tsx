@@ -2,7 +2,6 @@ import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { describeQuickCheck } from '../describeQuickCheck';
 import { IntentTile } from '@/components/IntentTile';
 import { Badge, Button, Card, radii, Row, spacing, Stack, Text } from '@/design-system';
 import type { QuickCheck } from '@/domain/reflection';
@@ -10,6 +9,7 @@ import { getCheckpoints } from '@/domain/udl';
 import { CheckpointRow } from '@/features/guidelines';
 import { useAppNavigation } from '@/state/navigation';
 import { useLessonDocument } from '@/state/useLessonDocument';
+import { describeQuickCheck } from '../describeQuickCheck';
 
 interface QuickCheckCardProps {
   lessonId: string;

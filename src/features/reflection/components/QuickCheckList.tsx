@@ -1,10 +1,10 @@
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { QuickCheckCard } from './QuickCheckCard';
 import { Hint, ListGroup, ListRow, SectionHeading, Stack } from '@/design-system';
 import { getQuickChecks } from '@/domain/reflection';
 import { useLessonDocument } from '@/state/useLessonDocument';
+import { QuickCheckCard } from './QuickCheckCard';
 
 interface QuickCheckListProps {
   lessonId: string;

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RatingRow } from './RatingRow';
 import { Hint, ListGroup, SectionHeading, Stack } from '@/design-system';
 import { getLessonStatistics } from '@/domain/reflection';
 import { useLessonDocument } from '@/state/useLessonDocument';
+import { RatingRow } from './RatingRow';
 
 interface RatingListProps {
   lessonId: string;

@@ -3,8 +3,6 @@ import StickyNote from 'lucide-react-native/icons/sticky-note';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useSegmentRating } from '../hooks/useSegmentRating';
-import { RatingScale } from './RatingScale';
 import { IntentTile } from '@/components/IntentTile';
 import { MutationErrorNotice } from '@/components/MutationErrorNotice';
 import { SelectionMark } from '@/components/SelectionMark';
@@ -13,6 +11,8 @@ import type { Segment } from '@/domain/lesson';
 import { getSegmentCoverage } from '@/domain/reflection';
 import { useAppNavigation } from '@/state/navigation';
 import { useLessonDocument } from '@/state/useLessonDocument';
+import { useSegmentRating } from '../hooks/useSegmentRating';
+import { RatingScale } from './RatingScale';
 
 interface RatingRowProps {
   segment: Segment;

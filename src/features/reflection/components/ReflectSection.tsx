@@ -3,14 +3,14 @@ import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Button, ListGroup, ListRow, SectionHeading, Stack } from '@/design-system';
+import { useAppNavigation } from '@/state/navigation';
+import { useLessonDocument } from '@/state/useLessonDocument';
 import { BarrierList } from './BarrierList';
 import { QuickCheckList } from './QuickCheckList';
 import { RatingList } from './RatingList';
 import { StatisticsCard } from './StatisticsCard';
 import { SummaryCard } from './SummaryCard';
-import { Button, ListGroup, ListRow, SectionHeading, Stack } from '@/design-system';
-import { useAppNavigation } from '@/state/navigation';
-import { useLessonDocument } from '@/state/useLessonDocument';
 
 interface ReflectSectionProps {
   lessonId: string;

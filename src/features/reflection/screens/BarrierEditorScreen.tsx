@@ -1,7 +1,5 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BarrierFields } from '../components/BarrierFields';
-import { DeleteBarrierButton } from '../components/DeleteBarrierButton';
 import { EditorScreen, useEditor } from '@/components/form';
 import { Button } from '@/design-system';
 import { barrierContentSchema, createBarrierContent } from '@/domain/reflection';
@@ -9,6 +7,8 @@ import { createBarrier, updateBarrier } from '@/services/database/mutations/barr
 import type { RouteProps } from '@/state/navigation';
 import { useLessonDocument } from '@/state/useLessonDocument';
 import { useLessonMutation } from '@/state/useLessonMutation';
+import { BarrierFields } from '../components/BarrierFields';
+import { DeleteBarrierButton } from '../components/DeleteBarrierButton';
 
 export function BarrierEditorScreen({ route }: RouteProps<'BarrierEditor'>): ReactElement {
   const { lessonId, barrierId, draft = {}, finding } = route.params;

@@ -2,7 +2,6 @@ import CornerDownRight from 'lucide-react-native/icons/corner-down-right';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { AutosaveNotice } from '../components/AutosaveNotice';
 import { FormTextField, useValidatedForm } from '@/components/form';
 import { Button, Hint, Screen, ScreenFooter, ScreenScrollView, TopBar } from '@/design-system';
 import { reflectionSummarySchema } from '@/domain/lesson';
@@ -10,6 +9,7 @@ import { updateLesson } from '@/services/database/mutations/lessonMutations';
 import { type RouteProps, useAppNavigation } from '@/state/navigation';
 import { useLessonDocument } from '@/state/useLessonDocument';
 import { useLessonMutation } from '@/state/useLessonMutation';
+import { AutosaveNotice } from '../components/AutosaveNotice';
 
 const SUMMARY_FIELDS = reflectionSummarySchema.keyof().options;
 

@@ -1,10 +1,5 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AutosaveNotice } from '../components/AutosaveNotice';
-import { BarrierList } from '../components/BarrierList';
-import { EngagementField } from '../components/EngagementField';
-import { EvidenceField } from '../components/EvidenceField';
-import { SegmentHeader } from '../components/SegmentHeader';
 import { FormTextField, useValidatedForm } from '@/components/form';
 import { Button, Screen, ScreenFooter, ScreenScrollView, TopBar } from '@/design-system';
 import { getRatingContent, ratingNoteSchema } from '@/domain/reflection';
@@ -12,6 +7,11 @@ import { saveRating } from '@/services/database/mutations/ratingMutations';
 import { type RouteProps, useAppNavigation } from '@/state/navigation';
 import { useLessonDocument } from '@/state/useLessonDocument';
 import { useLessonMutation } from '@/state/useLessonMutation';
+import { AutosaveNotice } from '../components/AutosaveNotice';
+import { BarrierList } from '../components/BarrierList';
+import { EngagementField } from '../components/EngagementField';
+import { EvidenceField } from '../components/EvidenceField';
+import { SegmentHeader } from '../components/SegmentHeader';
 
 export function SegmentReflectionScreen({ route }: RouteProps<'SegmentReflection'>): ReactElement {
   const { lessonId, segmentId } = route.params;

@@ -1,8 +1,8 @@
 import { Fragment, type ReactElement } from 'react';
-import type { BarrierSection } from '../formatReport';
-import { LabelledParagraph } from './LabelledParagraph';
 import { CheckpointLabel } from '@/components/CheckpointLabel';
 import { Divider, Stack, Text } from '@/design-system';
+import type { BarrierSection } from '../formatReport';
+import { LabelledParagraph } from './LabelledParagraph';
 
 export function BarrierList({ title, barriers }: BarrierSection): ReactElement {
   return (

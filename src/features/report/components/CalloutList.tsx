@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import type { Callout } from '../formatReport';
 import { Card, radii, Row, spacing, Text } from '@/design-system';
+import type { Callout } from '../formatReport';
 
 interface CalloutListProps {
   callouts: readonly Callout[];

@@ -3,9 +3,9 @@ import Share from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useReportExport } from '../hooks/useReportExport';
 import { Badge, Button, ErrorNotice, Row, ScreenFooter, useAnnouncement } from '@/design-system';
 import type { Report } from '@/domain/report';
+import { useReportExport } from '../hooks/useReportExport';
 
 interface ExportActionsProps {
   report: Report;

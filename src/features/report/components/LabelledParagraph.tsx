@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { LabelledText } from '../formatReport';
 import { Text } from '@/design-system';
+import type { LabelledText } from '../formatReport';
 
 export function LabelledParagraph({ label, text }: LabelledText): ReactElement {
   const { t } = useTranslation();

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatReport } from '../formatReport';
-import { BarrierList } from './BarrierList';
-import { CalloutList } from './CalloutList';
-import { SegmentTable } from './SegmentTable';
 import { AppMark } from '@/components/AppMark';
 import { TimeComparisonChart } from '@/components/TimeComparisonChart';
 import { Card, Row, Stack, StatisticRow, Text } from '@/design-system';
 import type { Report } from '@/domain/report';
 import { joinDetails } from '@/services/i18n/formatters';
+import { formatReport } from '../formatReport';
+import { BarrierList } from './BarrierList';
+import { CalloutList } from './CalloutList';
+import { SegmentTable } from './SegmentTable';
 
 interface ReportPageProps {
   report: Report;

@@ -1,10 +1,10 @@
 import { Fragment, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import type { FormattedSegment } from '../formatReport';
-import { LabelledParagraph } from './LabelledParagraph';
 import { IntentTile } from '@/components/IntentTile';
 import { type ColorRole, Divider, Row, spacing, Stack, Text } from '@/design-system';
+import type { FormattedSegment } from '../formatReport';
+import { LabelledParagraph } from './LabelledParagraph';
 
 const TILE_SIZE = 26;
 const MIN_TITLE_COLUMN_WIDTH = 110;

@@ -1,9 +1,9 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { createPdfSource } from '../pdf/createPdfSource';
 import type { Report } from '@/domain/report';
-import { useServices } from '@/services/ServicesContext';
 import type { SaveResult } from '@/services/report-export/ReportExporter';
+import { useServices } from '@/services/ServicesContext';
 import { useAppNavigation } from '@/state/navigation';
+import { createPdfSource } from '../pdf/createPdfSource';
 
 type ExportAction = 'share' | 'save';
 

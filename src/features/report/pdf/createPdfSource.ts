@@ -1,8 +1,8 @@
+import { getReportFileName, type Report } from '@/domain/report';
+import type { PdfSource } from '@/services/report-export/ReportExporter';
 import { formatReport } from '../formatReport';
 import { renderReportHtml } from './renderReportHtml';
 import { REPORT_FONTS } from './reportStylesheet';
-import { getReportFileName, type Report } from '@/domain/report';
-import type { PdfSource } from '@/services/report-export/ReportExporter';
 
 export function createPdfSource(report: Report): PdfSource {
   return {

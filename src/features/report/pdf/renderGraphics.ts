@@ -1,11 +1,11 @@
 import type { LucideIconNode } from 'lucide-react-native';
-import { html, type Markup } from './html';
 import { APP_MARK } from '@/components/appMarkGeometry';
 import { getIntentAppearance } from '@/components/intentAppearance';
 import { categoryColors, lightColors } from '@/design-system';
 import type { Intent, SegmentOutline } from '@/domain/lesson';
 import type { TimeComparison } from '@/domain/reflection';
 import { i18n } from '@/services/i18n';
+import { html, type Markup } from './html';
 
 export function renderAppMark(): Markup {
   const { width, height, arcs, arcStrokeWidth, needle, pivot } = APP_MARK;

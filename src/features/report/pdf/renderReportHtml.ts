@@ -1,13 +1,13 @@
+import { PRINCIPLE_COLORS } from '@/components/principleColors';
+import { lightColors, type Statistic } from '@/design-system';
+import type { Checkpoint } from '@/domain/udl';
+import { i18n } from '@/services/i18n';
 import type { BarrierSection, Callout, FormattedBarrier, FormattedReport } from '../formatReport';
 import { html, Markup } from './html';
 import { renderAppMark, renderTimeComparison } from './renderGraphics';
 import { renderSegmentTable } from './renderSegmentTable';
 import { renderLabelledText, renderText } from './renderText';
 import { REPORT_STYLESHEET } from './reportStylesheet';
-import { PRINCIPLE_COLORS } from '@/components/principleColors';
-import { lightColors, type Statistic } from '@/design-system';
-import type { Checkpoint } from '@/domain/udl';
-import { i18n } from '@/services/i18n';
 
 function renderHeader({ title, details }: FormattedReport): Markup {
   return html`

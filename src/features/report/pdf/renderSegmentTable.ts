@@ -1,8 +1,8 @@
+import { i18n } from '@/services/i18n';
 import type { FormattedSegment } from '../formatReport';
 import { html, type Markup } from './html';
 import { renderIntentTile } from './renderGraphics';
 import { renderLabelledText, renderText } from './renderText';
-import { i18n } from '@/services/i18n';
 
 interface Column {
   title: string;

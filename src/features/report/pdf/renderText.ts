@@ -1,6 +1,6 @@
+import { i18n } from '@/services/i18n';
 import type { LabelledText } from '../formatReport';
 import { html, type Markup } from './html';
-import { i18n } from '@/services/i18n';
 
 /** Keeps the line breaks and spaces of `text`, and isolates its direction from adjacent text. */
 export function renderText(text: string): Markup {

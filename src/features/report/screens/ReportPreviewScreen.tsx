@@ -1,8 +1,6 @@
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ExportActions } from '../components/ExportActions';
-import { ReportPage } from '../components/ReportPage';
 import {
   Hint,
   ListGroup,
@@ -15,6 +13,8 @@ import {
 import { createReport, DEFAULT_REPORT_OPTIONS } from '@/domain/report';
 import { type RouteProps, useAppNavigation } from '@/state/navigation';
 import { useLessonDocument } from '@/state/useLessonDocument';
+import { ExportActions } from '../components/ExportActions';
+import { ReportPage } from '../components/ReportPage';
 
 export function ReportPreviewScreen({ route }: RouteProps<'ReportPreview'>): ReactElement {
   const { t } = useTranslation();

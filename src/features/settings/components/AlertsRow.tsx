@@ -2,7 +2,6 @@ import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking, StyleSheet, View } from 'react-native';
-import type { SettingsGroupProps } from './SettingsGroupProps';
 import {
   Button,
   ErrorNotice,
@@ -13,6 +12,7 @@ import {
   useAnnouncement,
 } from '@/design-system';
 import { useNotificationPermission } from '@/state/useNotificationPermission';
+import type { SettingsGroupProps } from './SettingsGroupProps';
 
 /** The switch is on only if alerts can be delivered: the setting is on and the system permits it. */
 export function AlertsRow({ settings, onChange }: SettingsGroupProps): ReactElement {

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { SettingsGroupProps } from './SettingsGroupProps';
 import { ListGroup, SegmentedControl, spacing } from '@/design-system';
 import { COLOR_SCHEME_PREFERENCES } from '@/domain/settings';
+import type { SettingsGroupProps } from './SettingsGroupProps';
 
 export function AppearanceGroup({ settings, onChange }: SettingsGroupProps): ReactElement {
   const { t } = useTranslation();

@@ -2,9 +2,9 @@ import BellRing from 'lucide-react-native/icons/bell-ring';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ListGroup, SwitchRow } from '@/design-system';
 import { ChimeSoundFields } from './ChimeSoundFields';
 import type { SettingsGroupProps } from './SettingsGroupProps';
-import { ListGroup, SwitchRow } from '@/design-system';
 
 export function ChimeGroup({ settings, onChange }: SettingsGroupProps): ReactElement {
   const { t } = useTranslation();

@@ -3,11 +3,11 @@ import Play from 'lucide-react-native/icons/play';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import type { SettingsGroupProps } from './SettingsGroupProps';
-import { VolumeSlider } from './VolumeSlider';
 import { ErrorNotice, IconButton, Row, SelectField, sizes, spacing, Stack } from '@/design-system';
 import { CHIME_SOUNDS, type Settings } from '@/domain/settings';
 import { useServices } from '@/services/ServicesContext';
+import type { SettingsGroupProps } from './SettingsGroupProps';
+import { VolumeSlider } from './VolumeSlider';
 
 type ChimeSettings = Pick<Settings, 'chimeSound' | 'chimeVolume'>;
 

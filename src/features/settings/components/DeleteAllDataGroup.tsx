@@ -3,10 +3,10 @@ import Trash from 'lucide-react-native/icons/trash';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
-import { useDeleteAllData } from '../hooks/useDeleteAllData';
 import { DeleteDialog } from '@/components/DeleteDialog';
 import { ErrorNotice, ListGroup, ListRow, Stack } from '@/design-system';
 import { useAppNavigation } from '@/state/navigation';
+import { useDeleteAllData } from '../hooks/useDeleteAllData';
 
 /** After a deletion, the tabs return to their first-launch state. */
 export function DeleteAllDataGroup(): ReactElement {

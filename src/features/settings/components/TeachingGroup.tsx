@@ -1,9 +1,9 @@
 import Hand from 'lucide-react-native/icons/hand';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ListGroup, SwitchRow } from '@/design-system';
 import { AlertsRow } from './AlertsRow';
 import type { SettingsGroupProps } from './SettingsGroupProps';
-import { ListGroup, SwitchRow } from '@/design-system';
 
 export function TeachingGroup({ settings, onChange }: SettingsGroupProps): ReactElement {
   const { t } = useTranslation();

@@ -1,6 +1,6 @@
 import { useMutation, type UseMutationResult, useQueryClient } from '@tanstack/react-query';
-import { useServices } from '@/services/ServicesContext';
 import { deleteAllData, purgeDeletedRows } from '@/services/database/mutations/deleteAllData';
+import { useServices } from '@/services/ServicesContext';
 import { setActiveRun } from '@/state/runStore';
 
 interface DeleteAllDataSteps {

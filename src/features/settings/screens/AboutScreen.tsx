@@ -5,7 +5,6 @@ import Type from 'lucide-react-native/icons/type';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { APP_VERSION } from '../appVersion';
 import { AppMark } from '@/components/AppMark';
 import {
   Badge,
@@ -20,6 +19,7 @@ import {
 } from '@/design-system';
 import { UDL_CITATION } from '@/domain/udl';
 import { useAppNavigation } from '@/state/navigation';
+import { APP_VERSION } from '../appVersion';
 
 const MARK_WIDTH = 132;
 

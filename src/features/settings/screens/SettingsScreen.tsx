@@ -2,11 +2,6 @@ import Info from 'lucide-react-native/icons/info';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { APP_VERSION } from '../appVersion';
-import { AppearanceGroup } from '../components/AppearanceGroup';
-import { ChimeGroup } from '../components/ChimeGroup';
-import { DeleteAllDataGroup } from '../components/DeleteAllDataGroup';
-import { TeachingGroup } from '../components/TeachingGroup';
 import { MutationErrorNotice } from '@/components/MutationErrorNotice';
 import {
   ListGroup,
@@ -21,6 +16,11 @@ import { ModelStatusRow } from '@/features/analysis';
 import { BackupGroup } from '@/features/backup';
 import { useAppNavigation } from '@/state/navigation';
 import { useSettings, useSettingsMutation } from '@/state/useSettings';
+import { APP_VERSION } from '../appVersion';
+import { AppearanceGroup } from '../components/AppearanceGroup';
+import { ChimeGroup } from '../components/ChimeGroup';
+import { DeleteAllDataGroup } from '../components/DeleteAllDataGroup';
+import { TeachingGroup } from '../components/TeachingGroup';
 
 export function SettingsScreen(): ReactElement {
   const { t } = useTranslation();

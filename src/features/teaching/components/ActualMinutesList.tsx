@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActualMinutesRow } from './ActualMinutesRow';
 import { Hint, ListGroup, Stack } from '@/design-system';
 import { getSegmentOutcomes } from '@/domain/lesson';
 import { useLessonDocument } from '@/state/useLessonDocument';
+import { ActualMinutesRow } from './ActualMinutesRow';
 
 interface ActualMinutesListProps {
   lessonId: string;

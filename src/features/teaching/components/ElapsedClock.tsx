@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { formatElapsedTime, type RunState } from '@/domain/run';
 import { useRunClock } from '../hooks/useRunClock';
 import { ScaledText } from './ScaledText';
-import { formatElapsedTime, type RunState } from '@/domain/run';
 
 interface ElapsedClockProps {
   state: RunState;

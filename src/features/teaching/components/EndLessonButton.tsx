@@ -1,10 +1,10 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useEndRun } from '../hooks/useEndRun';
-import { type Prompt, useForgottenRunPrompt } from '../hooks/useForgottenRunPrompt';
 import { Button, Dialog, ErrorNotice } from '@/design-system';
 import { getLaterSegments, type LessonRun } from '@/domain/run';
+import { useEndRun } from '../hooks/useEndRun';
+import { type Prompt, useForgottenRunPrompt } from '../hooks/useForgottenRunPrompt';
 
 interface EndLessonButtonProps {
   run: LessonRun;

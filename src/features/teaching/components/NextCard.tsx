@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { NextTile } from './NextTile';
 import { Card, Row, spacing, Stack, Text } from '@/design-system';
 import type { Segment } from '@/domain/lesson';
 import { formatMinutes } from '@/services/i18n/formatters';
+import { NextTile } from './NextTile';
 
 interface NextCardProps {
   segment: Segment | undefined;

@@ -2,11 +2,6 @@ import StickyNote from 'lucide-react-native/icons/sticky-note';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import type { LiveLayout } from '../hooks/useLiveLayout';
-import { formatPosition } from '../runText';
-import { ChimeFlash } from './ChimeFlash';
-import { SegmentCountdown } from './SegmentCountdown';
-import { SegmentTransition } from './SegmentTransition';
 import { IntentChip } from '@/components/IntentChip';
 import { Button, Card, radii, Row, spacing, Stack, Text, triggerHaptic } from '@/design-system';
 import type { Segment } from '@/domain/lesson';
@@ -14,6 +9,11 @@ import type { RunState } from '@/domain/run';
 import { joinDetails } from '@/services/i18n/formatters';
 import { useAppNavigation } from '@/state/navigation';
 import { dispatchRunCommand } from '@/state/runStore';
+import type { LiveLayout } from '../hooks/useLiveLayout';
+import { formatPosition } from '../runText';
+import { ChimeFlash } from './ChimeFlash';
+import { SegmentCountdown } from './SegmentCountdown';
+import { SegmentTransition } from './SegmentTransition';
 
 interface NowCardProps {
   state: RunState;

@@ -1,11 +1,11 @@
 import Pause from 'lucide-react-native/icons/pause';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useRunClock } from '../hooks/useRunClock';
 import { Badge } from '@/design-system';
 import { getRunPace, type RunPace, type RunState } from '@/domain/run';
 import { i18n } from '@/services/i18n';
 import { joinDetails } from '@/services/i18n/formatters';
+import { useRunClock } from '../hooks/useRunClock';
 
 interface PaceBadgeProps {
   state: RunState;

@@ -1,13 +1,13 @@
 import Pause from 'lucide-react-native/icons/pause';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Icon } from '@/design-system';
+import type { Intent } from '@/domain/lesson';
+import { getCountdown, type RunState } from '@/domain/run';
 import { useRunClock } from '../hooks/useRunClock';
 import { CountdownRing } from './CountdownRing';
 import { ScaledText } from './ScaledText';
 import { SegmentCountdown } from './SegmentCountdown';
-import { Icon } from '@/design-system';
-import type { Intent } from '@/domain/lesson';
-import { getCountdown, type RunState } from '@/domain/run';
 
 interface ProjectionCountdownProps {
   state: RunState;

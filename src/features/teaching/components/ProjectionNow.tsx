@@ -1,12 +1,12 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { ProjectionLabel } from './ProjectionLabel';
-import { LINE_HEIGHT_RATIO, ScaledText } from './ScaledText';
-import { SegmentTransition } from './SegmentTransition';
 import { IntentTile } from '@/components/IntentTile';
 import { Row, Stack } from '@/design-system';
 import type { Segment } from '@/domain/lesson';
+import { ProjectionLabel } from './ProjectionLabel';
+import { LINE_HEIGHT_RATIO, ScaledText } from './ScaledText';
+import { SegmentTransition } from './SegmentTransition';
 
 interface ProjectionNowProps {
   segment: Segment;

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Dialog, type DialogAction } from '@/design-system';
+import { formatElapsedTime, type LessonRun } from '@/domain/run';
+import { useAppNavigation } from '@/state/navigation';
+import { dispatchRunCommand } from '@/state/runStore';
 import { useEndRun } from '../hooks/useEndRun';
 import { type Prompt, useForgottenRunPrompt } from '../hooks/useForgottenRunPrompt';
 import { useRunClock } from '../hooks/useRunClock';
 import { useRunTitles } from '../hooks/useRunTitles';
 import { getSegmentTitle } from '../runText';
-import { Dialog, type DialogAction } from '@/design-system';
-import { formatElapsedTime, type LessonRun } from '@/domain/run';
-import { useAppNavigation } from '@/state/navigation';
-import { dispatchRunCommand } from '@/state/runStore';
 
 interface RecoveryDialogProps {
   run: LessonRun;

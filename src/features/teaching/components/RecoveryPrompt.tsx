@@ -1,7 +1,7 @@
 import { type ReactElement, useEffect, useState } from 'react';
 import { AppState } from 'react-native';
-import { RecoveryDialog } from './RecoveryDialog';
 import { isRunForgotten, type LessonRun } from '@/domain/run';
+import { RecoveryDialog } from './RecoveryDialog';
 
 interface RecoveryPromptProps {
   run: LessonRun;

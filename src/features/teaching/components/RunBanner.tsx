@@ -3,14 +3,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useRunClock } from '../hooks/useRunClock';
-import { ChimeFlash } from './ChimeFlash';
 import { IntentTile } from '@/components/IntentTile';
 import { Icon, Pressable, radii, sizes, spacing, Stack, Text, useTheme } from '@/design-system';
 import { getCountdown, type LessonRun, type RunState } from '@/domain/run';
 import { useAppNavigation } from '@/state/navigation';
 import { useRunStore } from '@/state/runStore';
 import { useLessonDocumentQuery } from '@/state/useLessonDocument';
+import { useRunClock } from '../hooks/useRunClock';
+import { ChimeFlash } from './ChimeFlash';
 
 const MAX_FONT_SCALE = 1.4;
 

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { saveActiveRun } from '../saveActiveRun';
 import { ErrorNotice } from '@/design-system';
 import { useServices } from '@/services/ServicesContext';
 import { useRunStore } from '@/state/runStore';
+import { saveActiveRun } from '../saveActiveRun';
 
 export function RunSaveNotice(): ReactElement | null {
   const { t } = useTranslation();

@@ -1,12 +1,12 @@
 import { Fragment, type ReactElement, useState } from 'react';
+import type { LessonRun } from '@/domain/run';
+import { useRunStore } from '@/state/runStore';
 import { useCueHandler } from '../hooks/useCueHandler';
 import { useNotificationCleanup, useRunNotifications } from '../hooks/useRunNotifications';
 import { useRunPersistence } from '../hooks/useRunPersistence';
 import { useRunTimer } from '../hooks/useRunTimer';
 import { useRunTitles } from '../hooks/useRunTitles';
 import { RecoveryPrompt } from './RecoveryPrompt';
-import type { LessonRun } from '@/domain/run';
-import { useRunStore } from '@/state/runStore';
 
 function ActiveRunEffects({ run }: { run: LessonRun }): null {
   const titles = useRunTitles(run.lessonId);

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useRunClock } from '../hooks/useRunClock';
-import { formatPosition } from '../runText';
 import { GanttStrip } from '@/components/GanttStrip';
 import { radii, useTheme } from '@/design-system';
 import type { SegmentOutline } from '@/domain/lesson';
 import { getPlayheadFraction, type RunState } from '@/domain/run';
+import { useRunClock } from '../hooks/useRunClock';
+import { formatPosition } from '../runText';
 
 interface PlayheadProps {
   state: RunState;

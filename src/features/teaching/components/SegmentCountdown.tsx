@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { Intent } from '@/domain/lesson';
+import { getCountdown, type RunState } from '@/domain/run';
 import { useRunClock } from '../hooks/useRunClock';
 import { CountdownRing } from './CountdownRing';
 import { ScaledText } from './ScaledText';
-import type { Intent } from '@/domain/lesson';
-import { getCountdown, type RunState } from '@/domain/run';
 
 interface SegmentCountdownProps {
   state: RunState;

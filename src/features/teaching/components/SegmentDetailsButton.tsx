@@ -1,9 +1,9 @@
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { MaterialsCard } from './MaterialsCard';
 import { Card, Hint, IconButton, Sheet, Text } from '@/design-system';
 import type { Segment } from '@/domain/lesson';
+import { MaterialsCard } from './MaterialsCard';
 
 interface TextCardProps {
   title: string;

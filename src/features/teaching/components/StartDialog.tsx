@@ -1,12 +1,12 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Prompt } from '../hooks/useForgottenRunPrompt';
-import { useRunClock } from '../hooks/useRunClock';
-import { useRunTitles } from '../hooks/useRunTitles';
 import { Dialog } from '@/design-system';
 import { isRunForgotten } from '@/domain/run';
 import { useAppNavigation } from '@/state/navigation';
 import { useRunStore } from '@/state/runStore';
+import type { Prompt } from '../hooks/useForgottenRunPrompt';
+import { useRunClock } from '../hooks/useRunClock';
+import { useRunTitles } from '../hooks/useRunTitles';
 
 interface StartDialogProps {
   lessonId: string;

@@ -3,12 +3,12 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Timer from 'lucide-react-native/icons/timer';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useStartRun } from '../hooks/useStartRun';
-import { StartDialog } from './StartDialog';
 import { Button, ErrorNotice, Hint, Stack } from '@/design-system';
 import { useAppNavigation } from '@/state/navigation';
 import { useIsLessonRunning, useRunStore } from '@/state/runStore';
 import { useLessonDocumentQuery } from '@/state/useLessonDocument';
+import { useStartRun } from '../hooks/useStartRun';
+import { StartDialog } from './StartDialog';
 
 interface StartLessonButtonProps {
   lessonId: string;

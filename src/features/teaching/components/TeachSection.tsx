@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActualMinutesList } from './ActualMinutesList';
-import { MarkAsTaughtButton } from './MarkAsTaughtButton';
-import { MaterialsCard } from './MaterialsCard';
-import { StartLessonButton } from './StartLessonButton';
 import { SectionHeading, Stack } from '@/design-system';
 import { normalizeMaterials } from '@/domain/lesson';
 import { useIsLessonRunning } from '@/state/runStore';
 import { useLessonDocument } from '@/state/useLessonDocument';
+import { ActualMinutesList } from './ActualMinutesList';
+import { MarkAsTaughtButton } from './MarkAsTaughtButton';
+import { MaterialsCard } from './MaterialsCard';
+import { StartLessonButton } from './StartLessonButton';
 
 interface TeachSectionProps {
   lessonId: string;

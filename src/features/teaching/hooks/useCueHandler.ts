@@ -1,12 +1,12 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
-import { FLASH_DURATION_MS } from '../components/ChimeFlash';
-import { formatCue, type RunTitles } from '../runText';
-import type { CueHandler } from './useRunTimer';
 import { triggerHaptic } from '@/design-system';
 import { useServices } from '@/services/ServicesContext';
 import { useRunStore } from '@/state/runStore';
 import { useSettings } from '@/state/useSettings';
+import { FLASH_DURATION_MS } from '../components/ChimeFlash';
+import { formatCue, type RunTitles } from '../runText';
+import type { CueHandler } from './useRunTimer';
 
 /** Returns a function that signals a cue by chime, haptic and screen-reader announcement. */
 export function useCueHandler(titles: RunTitles): CueHandler {

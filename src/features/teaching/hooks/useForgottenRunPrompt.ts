@@ -1,8 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { getSegmentTitle } from '../runText';
-import type { EndRunAction } from './useEndRun';
-import { useRunClock } from './useRunClock';
-import { useRunTitles } from './useRunTitles';
 import type { DialogAction } from '@/design-system';
 import {
   endRunAtPlannedEnd,
@@ -11,6 +7,10 @@ import {
   type LessonRun,
 } from '@/domain/run';
 import { formatActualMinutes } from '@/services/i18n/formatters';
+import { getSegmentTitle } from '../runText';
+import type { EndRunAction } from './useEndRun';
+import { useRunClock } from './useRunClock';
+import { useRunTitles } from './useRunTitles';
 
 export interface Prompt {
   title: string;

@@ -1,15 +1,15 @@
 import { useEffect } from 'react';
-import { formatCue, formatPosition, type RunTitles } from '../runText';
 import { getBoundaryCues, type RunState } from '@/domain/run';
-import { useServices } from '@/services/ServicesContext';
 import { i18n } from '@/services/i18n';
 import { joinDetails } from '@/services/i18n/formatters';
 import type {
   LocalNotification,
   NotificationScheduler,
 } from '@/services/notifications/NotificationScheduler';
+import { useServices } from '@/services/ServicesContext';
 import { useNotificationPermission } from '@/state/useNotificationPermission';
 import { useSettings } from '@/state/useSettings';
+import { formatCue, formatPosition, type RunTitles } from '../runText';
 
 function createNotifications(
   state: RunState,

@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
-import { saveActiveRun } from '../saveActiveRun';
-import { useIsInBackground } from './useIsInBackground';
 import { useServices } from '@/services/ServicesContext';
 import { useRunStore } from '@/state/runStore';
+import { saveActiveRun } from '../saveActiveRun';
+import { useIsInBackground } from './useIsInBackground';
 
 /** Writes the run after each command and transition. The clock never waits for a write. */
 export function useRunPersistence(): void {

@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
-import { useIsInBackground } from './useIsInBackground';
 import { type CueType, getDueCueType, getNextTickAtMs, type RunSnapshot } from '@/domain/run';
 import { advanceRunClock, type RunStore, useRunStore } from '@/state/runStore';
+import { useIsInBackground } from './useIsInBackground';
 
 export type CueHandler = (type: CueType, segmentIndex: number) => void;
 

@@ -1,6 +1,6 @@
-import type { RunTitles } from '../runText';
 import type { LessonDocument } from '@/domain/lesson';
 import { useLessonDocumentQuery } from '@/state/useLessonDocument';
+import type { RunTitles } from '../runText';
 
 const NO_TITLES: RunTitles = { lessonTitle: '', segmentTitles: [] };
 

@@ -1,10 +1,10 @@
-import { getEndedRun } from './useEndRun';
 import { isRunForgotten, type LessonRun } from '@/domain/run';
 import { saveRun, startRun } from '@/services/database/mutations/runMutations';
 import { useAppNavigation } from '@/state/navigation';
 import { setActiveRun, useRunStore } from '@/state/runStore';
 import { useLessonMutation } from '@/state/useLessonMutation';
 import { useOneTimeAction } from '@/state/useOneTimeAction';
+import { getEndedRun } from './useEndRun';
 
 interface StartRunAction {
   /** Ends any unfinished run, starts a new one and opens Live teach. It succeeds only once. */

@@ -1,7 +1,5 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SegmentSummary } from '../components/SegmentSummary';
-import { useSegmentOutcome } from '../hooks/useSegmentOutcome';
 import { EditorScreen, FormMinutesField, useEditor } from '@/components/form';
 import { Button } from '@/design-system';
 import { ACTUAL_MINUTES_RANGE, actualMinutesFormSchema } from '@/domain/run';
@@ -10,6 +8,8 @@ import { correctActualMinutes } from '@/services/database/mutations/runMutations
 import { formatMinutes } from '@/services/i18n/formatters';
 import type { RouteProps } from '@/state/navigation';
 import { useLessonMutation } from '@/state/useLessonMutation';
+import { SegmentSummary } from '../components/SegmentSummary';
+import { useSegmentOutcome } from '../hooks/useSegmentOutcome';
 
 export function ActualMinutesScreen({ route }: RouteProps<'ActualMinutes'>): ReactElement {
   const { lessonId, segmentId } = route.params;

@@ -3,6 +3,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Button, Screen, spacing, Stack, Text, TopBar } from '@/design-system';
+import { joinDetails } from '@/services/i18n/formatters';
+import { useAppNavigation } from '@/state/navigation';
+import { useLessonDocument } from '@/state/useLessonDocument';
 import { ElapsedClock } from '../components/ElapsedClock';
 import { EndLessonButton } from '../components/EndLessonButton';
 import { NextCard } from '../components/NextCard';
@@ -16,10 +20,6 @@ import { TransportControls } from '../components/TransportControls';
 import type { LiveScreenProps } from '../components/withActiveRun';
 import { useLiveLayout } from '../hooks/useLiveLayout';
 import { useScreenAwake } from '../hooks/useScreenAwake';
-import { Button, Screen, spacing, Stack, Text, TopBar } from '@/design-system';
-import { joinDetails } from '@/services/i18n/formatters';
-import { useAppNavigation } from '@/state/navigation';
-import { useLessonDocument } from '@/state/useLessonDocument';
 
 export function LiveTeachScreen({
   run,

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { radii, Row, Stack } from '@/design-system';
 import { ChimeFlash } from '../components/ChimeFlash';
 import { ElapsedClock } from '../components/ElapsedClock';
 import { NextTile } from '../components/NextTile';
@@ -15,7 +16,6 @@ import { ScaledText } from '../components/ScaledText';
 import type { LiveScreenProps } from '../components/withActiveRun';
 import { useLandscapeLock } from '../hooks/useLandscapeLock';
 import { useScreenAwake } from '../hooks/useScreenAwake';
-import { radii, Row, Stack } from '@/design-system';
 
 /** Sizes are given for a display of this area, 844 by 390, and scale with the real one. */
 const REFERENCE_AREA = 844 * 390;

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SegmentSummary } from '../components/SegmentSummary';
-import { useSegmentOutcome } from '../hooks/useSegmentOutcome';
 import { EditorScreen, FormTextField, useEditor } from '@/components/form';
 import { Button } from '@/design-system';
 import { createQuickNoteSchema } from '@/domain/run';
 import { appendRatingNote } from '@/services/database/mutations/appendRatingNote';
 import type { RouteProps } from '@/state/navigation';
 import { useLessonMutation } from '@/state/useLessonMutation';
+import { SegmentSummary } from '../components/SegmentSummary';
+import { useSegmentOutcome } from '../hooks/useSegmentOutcome';
 
 /** The note goes to the route's segment, even if the run moves on while the teacher types. */
 export function QuickNoteScreen({ route }: RouteProps<'QuickNote'>): ReactElement {

@@ -9,10 +9,10 @@ import Telescope from 'lucide-react-native/icons/telescope';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useTemplateSegments } from '../hooks/useTemplateSegments';
 import { GanttStrip } from '@/components/GanttStrip';
 import { Card, Icon, Pressable, radii, Row, spacing, Stack, Text, useTheme } from '@/design-system';
 import type { LessonTemplate } from '@/domain/templates';
+import { useTemplateSegments } from '../hooks/useTemplateSegments';
 
 interface TemplateCardProps {
   template: LessonTemplate;

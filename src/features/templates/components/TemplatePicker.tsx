@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { TemplateTarget } from '../templateTarget';
-import { TemplateCard } from './TemplateCard';
 import { PageTitle, Screen, ScreenScrollView, Stack, Text, TopBar } from '@/design-system';
 import { LESSON_TEMPLATES } from '@/domain/templates';
 import { formatMinutes } from '@/services/i18n/formatters';
 import { useAppNavigation } from '@/state/navigation';
+import type { TemplateTarget } from '../templateTarget';
+import { TemplateCard } from './TemplateCard';
 
 interface TemplatePickerProps {
   target: TemplateTarget;

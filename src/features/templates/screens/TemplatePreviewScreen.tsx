@@ -1,8 +1,6 @@
 import ListEnd from 'lucide-react-native/icons/list-end';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TemplateSegmentCard } from '../components/TemplateSegmentCard';
-import { useTemplateSegments } from '../hooks/useTemplateSegments';
 import { GanttStrip } from '@/components/GanttStrip';
 import {
   Button,
@@ -23,6 +21,8 @@ import { formatMinutes, joinDetails } from '@/services/i18n/formatters';
 import { type RouteProps, useAppNavigation, useOpenLesson } from '@/state/navigation';
 import { useLessonCreationMutation } from '@/state/useLessonMutation';
 import { useOneTimeAction } from '@/state/useOneTimeAction';
+import { TemplateSegmentCard } from '../components/TemplateSegmentCard';
+import { useTemplateSegments } from '../hooks/useTemplateSegments';
 
 export function TemplatePreviewScreen({ route }: RouteProps<'TemplatePreview'>): ReactElement {
   const { template, target } = route.params;

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { TemplatePicker } from '../components/TemplatePicker';
 import { LessonDocumentLoader } from '@/components/LessonDocumentLoader';
 import type { RouteProps } from '@/state/navigation';
 import { useLessonDocument } from '@/state/useLessonDocument';
+import { TemplatePicker } from '../components/TemplatePicker';
 
 interface StoredLessonPickerProps {
   lessonId: string;

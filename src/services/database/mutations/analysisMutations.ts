@@ -1,13 +1,13 @@
-import type { Database } from '../Database';
+import { analysisSchema } from '@/domain/ai/analysis';
+import type { AnalysisResult } from '@/domain/ai/findings';
 import { createId } from '../createId';
+import type { Database } from '../Database';
 import {
   analysisTable,
   deleteAnalysesByStatus,
   updateFindingState,
 } from '../repositories/analysisRepository';
 import { runLessonTransaction } from './runLessonTransaction';
-import { analysisSchema } from '@/domain/ai/analysis';
-import type { AnalysisResult } from '@/domain/ai/findings';
 
 /**
  * Stores `result` and returns its id. An unavailable or failed analysis has no findings, so it

@@ -1,9 +1,9 @@
-import type { Database } from '../Database';
-import { createId } from '../createId';
-import { findRating, ratingTable } from '../repositories/ratingRepository';
-import { runLessonTransaction } from './runLessonTransaction';
 import { EMPTY_RATING_CONTENT, engagementRatingSchema } from '@/domain/reflection';
 import { appendNote } from '@/domain/run';
+import { createId } from '../createId';
+import type { Database } from '../Database';
+import { findRating, ratingTable } from '../repositories/ratingRepository';
+import { runLessonTransaction } from './runLessonTransaction';
 
 interface AppendRatingNoteInput {
   lessonId: string;

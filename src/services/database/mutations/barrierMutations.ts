@@ -1,10 +1,10 @@
-import type { Database } from '../Database';
+import type { Finding } from '@/domain/ai/analysis';
+import { type BarrierContent, barrierContentSchema } from '@/domain/reflection';
 import { createId } from '../createId';
+import type { Database } from '../Database';
 import { updateFindingState } from '../repositories/analysisRepository';
 import { barrierTable, deleteBarrierRow, getBarrier } from '../repositories/barrierRepository';
 import { runLessonTransaction } from './runLessonTransaction';
-import type { Finding } from '@/domain/ai/analysis';
-import { type BarrierContent, barrierContentSchema } from '@/domain/reflection';
 
 export interface CreateBarrierInput {
   lessonId: string;

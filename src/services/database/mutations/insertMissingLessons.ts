@@ -1,4 +1,4 @@
-import type { SqlExecutor } from '../SqlConnection';
+import type { LessonRecords } from '@/domain/backup';
 import { analysisTable } from '../repositories/analysisRepository';
 import { barrierTable } from '../repositories/barrierRepository';
 import { saveLessons } from '../repositories/lessonRepository';
@@ -6,7 +6,7 @@ import { ratingTable } from '../repositories/ratingRepository';
 import { runTable } from '../repositories/runRepository';
 import { segmentTable } from '../repositories/segmentRepository';
 import { timingTable } from '../repositories/timingRepository';
-import type { LessonRecords } from '@/domain/backup';
+import type { SqlExecutor } from '../SqlConnection';
 
 /** Inserts each lesson whose id is not stored, and returns their count. Needs a transaction. */
 export async function insertMissingLessons(

@@ -1,9 +1,3 @@
-import type { Database } from '../Database';
-import type { SqlExecutor } from '../SqlConnection';
-import { createId } from '../createId';
-import { getLessonDocument } from '../queries/findLessonDocument';
-import { deleteLessonRow, saveLessons } from '../repositories/lessonRepository';
-import { updatePlan } from './updatePlan';
 import {
   type Lesson,
   type LessonDetails,
@@ -12,6 +6,12 @@ import {
   type ReflectionSummary,
   type SegmentContent,
 } from '@/domain/lesson';
+import { createId } from '../createId';
+import type { Database } from '../Database';
+import { getLessonDocument } from '../queries/findLessonDocument';
+import { deleteLessonRow, saveLessons } from '../repositories/lessonRepository';
+import type { SqlExecutor } from '../SqlConnection';
+import { updatePlan } from './updatePlan';
 
 async function insertLesson(
   sql: SqlExecutor,

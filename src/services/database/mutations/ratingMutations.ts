@@ -1,8 +1,3 @@
-import type { Database } from '../Database';
-import { createId } from '../createId';
-import { getLessonDocument } from '../queries/findLessonDocument';
-import { findRating, ratingTable } from '../repositories/ratingRepository';
-import { runLessonTransaction } from './runLessonTransaction';
 import {
   applyRatingChanges,
   canSkipSegment,
@@ -11,6 +6,11 @@ import {
   type RatingContent,
   ratingContentSchema,
 } from '@/domain/reflection';
+import { createId } from '../createId';
+import type { Database } from '../Database';
+import { getLessonDocument } from '../queries/findLessonDocument';
+import { findRating, ratingTable } from '../repositories/ratingRepository';
+import { runLessonTransaction } from './runLessonTransaction';
 
 export interface SaveRatingInput {
   lessonId: string;

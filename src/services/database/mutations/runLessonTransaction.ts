@@ -1,8 +1,8 @@
+import { getLessonStatus } from '@/domain/lesson';
 import type { Database } from '../Database';
-import type { SqlExecutor } from '../SqlConnection';
 import { getLessonDocument } from '../queries/findLessonDocument';
 import { updateLessonStatus } from '../repositories/lessonRepository';
-import { getLessonStatus } from '@/domain/lesson';
+import type { SqlExecutor } from '../SqlConnection';
 
 /** Runs `task`, then updates the lesson's `status` and `updatedAt`, in one transaction. */
 export function runLessonTransaction<Result>(

@@ -1,13 +1,3 @@
-import type { Database } from '../Database';
-import type { SqlExecutor } from '../SqlConnection';
-import { createId } from '../createId';
-import { getLessonDocument } from '../queries/findLessonDocument';
-import { clearSkippedFlags } from '../repositories/ratingRepository';
-import { deleteEndedRun, findUnfinishedRun, runTable } from '../repositories/runRepository';
-import { listSegments } from '../repositories/segmentRepository';
-import { getSettings } from '../repositories/settingsRepository';
-import { timingTable } from '../repositories/timingRepository';
-import { runLessonTransaction } from './runLessonTransaction';
 import { getSegmentOutcomes } from '@/domain/lesson';
 import {
   correctTiming,
@@ -16,6 +6,16 @@ import {
   type LessonRun,
   toRunRecords,
 } from '@/domain/run';
+import { createId } from '../createId';
+import type { Database } from '../Database';
+import { getLessonDocument } from '../queries/findLessonDocument';
+import { clearSkippedFlags } from '../repositories/ratingRepository';
+import { deleteEndedRun, findUnfinishedRun, runTable } from '../repositories/runRepository';
+import { listSegments } from '../repositories/segmentRepository';
+import { getSettings } from '../repositories/settingsRepository';
+import { timingTable } from '../repositories/timingRepository';
+import type { SqlExecutor } from '../SqlConnection';
+import { runLessonTransaction } from './runLessonTransaction';
 
 async function writeRunRecords(sql: SqlExecutor, lessonRun: LessonRun): Promise<void> {
   const { run, timings } = toRunRecords(lessonRun);

@@ -1,13 +1,13 @@
-import type { Database } from '../Database';
+import type { DraftInputs } from '@/domain/ai/draftForm';
+import { lessonSchema } from '@/domain/lesson';
 import { createId } from '../createId';
+import type { Database } from '../Database';
 import { getLessonDocument } from '../queries/findLessonDocument';
 import { saveLessons } from '../repositories/lessonRepository';
 import { createLesson } from './lessonMutations';
 import { runLessonTransaction } from './runLessonTransaction';
 import type { SavePlanInput } from './savePlan';
 import { updatePlan } from './updatePlan';
-import type { DraftInputs } from '@/domain/ai/draftForm';
-import { lessonSchema } from '@/domain/lesson';
 
 export interface SaveDraftInput extends SavePlanInput {
   changes: DraftInputs;

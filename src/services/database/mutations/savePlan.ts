@@ -1,7 +1,7 @@
+import type { PlanDestination } from '@/domain/lesson';
 import type { Database } from '../Database';
 import { createLesson } from './lessonMutations';
 import { addSegments, type AddSegmentsInput } from './segmentMutations';
-import type { PlanDestination } from '@/domain/lesson';
 
 export interface SavePlanInput extends Pick<AddSegmentsInput, 'segments' | 'mode'> {
   destination: PlanDestination;

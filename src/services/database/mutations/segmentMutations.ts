@@ -1,9 +1,9 @@
-import type { Database } from '../Database';
-import { createId } from '../createId';
-import { runLessonTransaction } from './runLessonTransaction';
-import { type PlanEntry, updatePlan } from './updatePlan';
 import { moveItem } from '@/domain/collections';
 import type { SegmentContent } from '@/domain/lesson';
+import { createId } from '../createId';
+import type { Database } from '../Database';
+import { runLessonTransaction } from './runLessonTransaction';
+import { type PlanEntry, updatePlan } from './updatePlan';
 
 interface SegmentReference {
   lessonId: string;

@@ -1,6 +1,6 @@
+import type { Settings } from '@/domain/settings';
 import type { Database } from '../Database';
 import { getSettings, saveSettings } from '../repositories/settingsRepository';
-import type { Settings } from '@/domain/settings';
 
 export function updateSettings(database: Database, changes: Partial<Settings>): Promise<void> {
   return database.runTransaction(async (sql) => {

@@ -1,12 +1,12 @@
-import type { SqlExecutor } from '../SqlConnection';
+import { type SegmentContent, segmentContentSchema } from '@/domain/lesson';
+import { MAX_SEGMENT_COUNT } from '@/domain/limits';
 import { findUnfinishedRun } from '../repositories/runRepository';
 import {
   deleteSegmentsExcept,
   listSegments,
   segmentTable,
 } from '../repositories/segmentRepository';
-import { type SegmentContent, segmentContentSchema } from '@/domain/lesson';
-import { MAX_SEGMENT_COUNT } from '@/domain/limits';
+import type { SqlExecutor } from '../SqlConnection';
 
 export type PlanEntry = SegmentContent & { id: string };
 

@@ -1,8 +1,8 @@
-import type { SqlExecutor } from '../SqlConnection';
+import { fromRunRecords, type LessonRun } from '@/domain/run';
 import { findUnfinishedRun } from '../repositories/runRepository';
 import { listSegments } from '../repositories/segmentRepository';
 import { listTimings } from '../repositories/timingRepository';
-import { fromRunRecords, type LessonRun } from '@/domain/run';
+import type { SqlExecutor } from '../SqlConnection';
 
 /** Rebuilds the unfinished run from its stored rows. */
 export async function findActiveRun(sql: SqlExecutor): Promise<LessonRun | null> {

@@ -1,11 +1,11 @@
-import type { SqlExecutor } from '../SqlConnection';
+import type { LessonDocument } from '@/domain/lesson';
 import { listBarriers } from '../repositories/barrierRepository';
 import { findLesson } from '../repositories/lessonRepository';
 import { listRatings } from '../repositories/ratingRepository';
 import { findEndedRun } from '../repositories/runRepository';
 import { listSegments } from '../repositories/segmentRepository';
 import { listTimings } from '../repositories/timingRepository';
-import type { LessonDocument } from '@/domain/lesson';
+import type { SqlExecutor } from '../SqlConnection';
 
 export async function findLessonDocument(
   sql: SqlExecutor,

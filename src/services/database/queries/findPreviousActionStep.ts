@@ -1,7 +1,7 @@
-import type { SqlExecutor } from '../SqlConnection';
-import { lessonTable } from '../repositories/lessonRepository';
 import type { Lesson } from '@/domain/lesson';
 import { getNameKey } from '@/domain/text';
+import { lessonTable } from '../repositories/lessonRepository';
+import type { SqlExecutor } from '../SqlConnection';
 
 export type PreviousActionStep = Pick<Lesson, 'title' | 'date' | 'actionStep'>;
 

@@ -1,6 +1,6 @@
-import type { SqlExecutor } from '../SqlConnection';
 import type { CheckpointSource, InsightTotals, LessonCounts } from '@/domain/insights';
 import { SECONDS_PER_MINUTE } from '@/domain/time';
+import type { SqlExecutor } from '../SqlConnection';
 
 /*
  * Each statement starts from `taughtLessons` and reads one lesson's rows together. `CROSS JOIN`

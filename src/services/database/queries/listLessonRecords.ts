@@ -1,4 +1,4 @@
-import type { SqlExecutor } from '../SqlConnection';
+import type { LessonRecords } from '@/domain/backup';
 import { analysisTable } from '../repositories/analysisRepository';
 import { barrierTable } from '../repositories/barrierRepository';
 import { lessonTable } from '../repositories/lessonRepository';
@@ -6,7 +6,7 @@ import { ratingTable } from '../repositories/ratingRepository';
 import { runTable } from '../repositories/runRepository';
 import { segmentTable } from '../repositories/segmentRepository';
 import { timingTable } from '../repositories/timingRepository';
-import type { LessonRecords } from '@/domain/backup';
+import type { SqlExecutor } from '../SqlConnection';
 
 const IN_IDS = 'IN (SELECT value FROM json_each(?))';
 const LESSON_ORDER = 'ORDER BY date, createdAt, id';

@@ -1,7 +1,7 @@
-import type { SqlExecutor, SqlValue } from '../SqlConnection';
 import type { LessonSummary, SegmentOutline } from '@/domain/lesson';
 import { normalizeSearchText } from '@/domain/text';
 import type { CalendarDate } from '@/domain/time';
+import type { SqlExecutor, SqlValue } from '../SqlConnection';
 
 export const LESSON_PAGE_SIZE = 30;
 

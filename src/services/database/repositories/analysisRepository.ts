@@ -1,6 +1,6 @@
+import type { Analysis, Finding } from '@/domain/ai/analysis';
 import type { SqlExecutor } from '../SqlConnection';
 import { Table } from '../Table';
-import type { Analysis, Finding } from '@/domain/ai/analysis';
 
 export const analysisTable = new Table<Analysis>('analyses', {
   id: 'plain',

@@ -1,6 +1,6 @@
+import type { Barrier } from '@/domain/reflection';
 import type { SqlExecutor } from '../SqlConnection';
 import { Table } from '../Table';
-import type { Barrier } from '@/domain/reflection';
 
 export const barrierTable = new Table<Barrier>('barriers', {
   id: 'plain',

@@ -1,7 +1,7 @@
-import type { SqlExecutor } from '../SqlConnection';
-import { Table } from '../Table';
 import type { Lesson } from '@/domain/lesson';
 import { getNameKey, normalizeSearchText } from '@/domain/text';
+import type { SqlExecutor } from '../SqlConnection';
+import { Table } from '../Table';
 
 /** Derived columns for search and grouping, because SQLite folds case only for ASCII. */
 interface LessonKeys {

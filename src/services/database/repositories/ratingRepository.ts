@@ -1,6 +1,6 @@
+import type { EngagementRating } from '@/domain/reflection';
 import type { SqlExecutor } from '../SqlConnection';
 import { Table } from '../Table';
-import type { EngagementRating } from '@/domain/reflection';
 
 export const ratingTable = new Table<EngagementRating>('engagementRatings', {
   id: 'plain',

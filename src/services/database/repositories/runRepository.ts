@@ -1,6 +1,6 @@
+import type { TeachRun } from '@/domain/run';
 import type { SqlExecutor } from '../SqlConnection';
 import { Table } from '../Table';
-import type { TeachRun } from '@/domain/run';
 
 export const runTable = new Table<TeachRun>('teachRuns', {
   id: 'plain',

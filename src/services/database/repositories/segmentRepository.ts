@@ -1,6 +1,6 @@
+import type { Segment } from '@/domain/lesson';
 import type { SqlExecutor } from '../SqlConnection';
 import { Table } from '../Table';
-import type { Segment } from '@/domain/lesson';
 
 export const segmentTable = new Table<Segment>('segments', {
   id: 'plain',

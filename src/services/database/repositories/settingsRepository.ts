@@ -1,6 +1,6 @@
+import { DEFAULT_SETTINGS, type Settings } from '@/domain/settings';
 import type { SqlExecutor } from '../SqlConnection';
 import { Table } from '../Table';
-import { DEFAULT_SETTINGS, type Settings } from '@/domain/settings';
 
 const SETTINGS_ROW_ID = 1;
 

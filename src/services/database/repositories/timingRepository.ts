@@ -1,6 +1,6 @@
+import type { SegmentTiming } from '@/domain/run';
 import type { SqlExecutor } from '../SqlConnection';
 import { Table } from '../Table';
-import type { SegmentTiming } from '@/domain/run';
 
 export const timingTable = new Table<SegmentTiming>('segmentTimings', {
   id: 'plain',

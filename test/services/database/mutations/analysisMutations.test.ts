@@ -1,7 +1,7 @@
-import { createTestDatabase } from '../../../support/createTestDatabase';
-import { storeLesson } from '../../../support/factories';
 import { saveAnalysis } from '@/services/database/mutations/analysisMutations';
 import { listAnalyses } from '@/services/database/repositories/analysisRepository';
+import { createTestDatabase } from '../../../support/createTestDatabase';
+import { storeLesson } from '../../../support/factories';
 
 it('keeps every successful analysis, and the latest of each other status', async () => {
   const { database } = await createTestDatabase();

@@ -1,5 +1,3 @@
-import { createTestDatabase } from '../../../support/createTestDatabase';
-import { readLesson, storeLesson } from '../../../support/factories';
 import type { Finding } from '@/domain/ai/analysis';
 import { createBarrierContent } from '@/domain/reflection';
 import {
@@ -8,6 +6,8 @@ import {
   updateBarrier,
 } from '@/services/database/mutations/barrierMutations';
 import { analysisTable, listAnalyses } from '@/services/database/repositories/analysisRepository';
+import { createTestDatabase } from '../../../support/createTestDatabase';
+import { readLesson, storeLesson } from '../../../support/factories';
 
 const FINDING: Finding = {
   id: 'finding',

@@ -1,7 +1,7 @@
-import { createTestDatabase } from '../../../support/createTestDatabase';
-import { type LessonOptions, readLesson, storeLesson } from '../../../support/factories';
 import type { RatingContent } from '@/domain/reflection';
 import { saveRating } from '@/services/database/mutations/ratingMutations';
+import { createTestDatabase } from '../../../support/createTestDatabase';
+import { type LessonOptions, readLesson, storeLesson } from '../../../support/factories';
 
 async function createLessonFixture(options: LessonOptions) {
   const { database } = await createTestDatabase();

@@ -1,6 +1,3 @@
-import { createTestDatabase } from '../../../support/createTestDatabase';
-import { readLesson, storeLesson } from '../../../support/factories';
-import { applySteps } from '../../../support/runStates';
 import { appendRatingNote } from '@/services/database/mutations/appendRatingNote';
 import {
   correctActualMinutes,
@@ -9,6 +6,9 @@ import {
   startRun,
 } from '@/services/database/mutations/runMutations';
 import { findActiveRun } from '@/services/database/queries/findActiveRun';
+import { createTestDatabase } from '../../../support/createTestDatabase';
+import { readLesson, storeLesson } from '../../../support/factories';
+import { applySteps } from '../../../support/runStates';
 
 async function createStoredLesson(options = {}) {
   const { database } = await createTestDatabase();

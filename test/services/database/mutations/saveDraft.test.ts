@@ -1,6 +1,6 @@
+import { saveDraft } from '@/services/database/mutations/saveDraft';
 import { createTestDatabase } from '../../../support/createTestDatabase';
 import { createSegments, readLesson, storeLesson } from '../../../support/factories';
-import { saveDraft } from '@/services/database/mutations/saveDraft';
 
 const CHANGES = { learningIntentions: 'Describe osmosis.', targetMinutes: 75 };
 
