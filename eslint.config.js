@@ -58,7 +58,10 @@ module.exports = defineConfig([
   globalIgnores(['**/dist', '**/.expo', 'android', 'ios', 'screenshots', 'test-results']),
   expoConfig,
   {
-    settings: { 'import/resolver': { typescript: { project: './tsconfig.json' } } },
+    settings: {
+      'import/cache': { lifetime: Infinity },
+      'import/resolver': { typescript: { project: './tsconfig.json' } },
+    },
     rules: {
       // These rules parse every dependency, and the type check reports the same errors.
       'import/namespace': 'off',

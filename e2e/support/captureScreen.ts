@@ -1,5 +1,6 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect, type Page, type ViewportSize } from '@playwright/test';
+import { enlargeText } from './enlargeText';
 import { setViewport } from './viewport';
 
 const OUTPUT_DIRECTORY = 'screenshots';
@@ -30,7 +31,7 @@ async function getAccessibilityViolations(page: Page) {
 
 /**
  * Writes `<name>.dark.png` and `<name>.light.png`, and asserts that axe finds no violation in
- * either. Also writes `<name>.<width>.png` for each of `otherViewports`.
+ * either. Also writes `<name>.large-text.png`, and `<name>.<width>.png` for each other viewport.
  */
 export async function captureScreen(page: Page, name: string, otherViewports: ViewportSize[] = []) {
   for (const colorScheme of ['dark', 'light'] as const) {
@@ -38,6 +39,10 @@ export async function captureScreen(page: Page, name: string, otherViewports: Vi
     await saveScreenshot(page, `${name}.${colorScheme}`);
     expect.soft(await getAccessibilityViolations(page), `${name}, ${colorScheme}`).toEqual([]);
   }
+
+  const restoreText = await enlargeText(page);
+  await saveScreenshot(page, `${name}.large-text`);
+  await restoreText();
 
   const originalViewport = page.viewportSize();
   for (const viewport of otherViewports) {
