@@ -2,7 +2,8 @@ import type { LLMMessage, LLMStreamEvent } from 'expo-ai-kit';
 import { MS_PER_MINUTE } from '@/domain/time';
 import { createId } from '../database/createId';
 import type { GenerateOptions, LocalModel } from './LocalModel';
-import { ModelUnavailableError, throwIfAborted } from './modelErrors';
+import { throwIfAborted } from '../abort';
+import { ModelUnavailableError } from './modelErrors';
 import { rejectOnAbort } from './rejectOnAbort';
 
 export interface GeminiNanoNativeModule {

@@ -1,7 +1,8 @@
 import { Mutex } from 'async-mutex';
 import { estimateTokenCount, MAX_PROMPT_TOKENS } from '@/domain/ai/tokenBudget';
 import type { GenerateOptions, LocalModel } from './LocalModel';
-import { ModelTimeoutError, throwIfAborted } from './modelErrors';
+import { throwIfAborted } from '../abort';
+import { ModelTimeoutError } from './modelErrors';
 import { rejectOnAbort } from './rejectOnAbort';
 
 export const GENERATE_TIMEOUT_MS = 60_000;

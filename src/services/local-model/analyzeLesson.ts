@@ -7,7 +7,8 @@ import { createFindingsRequest } from '@/domain/ai/findingsRequest';
 import { getAnalyzableOutcomes } from '@/domain/ai/segmentEvidence';
 import type { LessonDocument, Segment } from '@/domain/lesson';
 import type { LocalModel } from './LocalModel';
-import { ModelUnavailableError, throwIfAborted } from './modelErrors';
+import { throwIfAborted } from '../abort';
+import { ModelUnavailableError } from './modelErrors';
 import { requestValidResponse } from './requestValidResponse';
 
 export interface AnalysisProgress {

@@ -9,14 +9,3 @@ export class ModelTimeoutError extends Error {
     super(`generate did not settle within ${timeoutMs} ms`);
   }
 }
-
-export class ModelAbortError extends Error {
-  constructor() {
-    super('generate was aborted by its signal');
-  }
-}
-
-/** React Native's `AbortSignal` has no `throwIfAborted`. */
-export function throwIfAborted(signal: AbortSignal | undefined): void {
-  if (signal?.aborted) throw new ModelAbortError();
-}

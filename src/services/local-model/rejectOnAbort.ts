@@ -1,4 +1,4 @@
-import { ModelAbortError } from './modelErrors';
+import { AbortError } from '../abort';
 
 /** Settles as `promise` does, unless `signal` aborts first. A later result is discarded. */
 export function rejectOnAbort<Result>(
@@ -6,7 +6,7 @@ export function rejectOnAbort<Result>(
   signal: AbortSignal | undefined,
 ): Promise<Result> {
   return new Promise((resolve, reject) => {
-    const handleAbort = (): void => reject(new ModelAbortError());
+    const handleAbort = (): void => reject(new AbortError());
     if (signal?.aborted) handleAbort();
     signal?.addEventListener('abort', handleAbort);
     void promise

@@ -1,6 +1,7 @@
 import type { ModelRequest } from '@/domain/ai/modelRequest';
 import type { LocalModel } from './LocalModel';
-import { ModelTimeoutError, ModelUnavailableError, throwIfAborted } from './modelErrors';
+import { throwIfAborted } from '../abort';
+import { ModelTimeoutError, ModelUnavailableError } from './modelErrors';
 
 /** Gemini Nano has no sampling options, so only a changed prompt gives a different response. */
 const RETRY_INSTRUCTION =

@@ -3,7 +3,8 @@ import {
   DOWNLOAD_RECHECK_MS,
   GeminiNanoLocalModel,
 } from '@/services/local-model/GeminiNanoLocalModel';
-import { ModelAbortError, ModelUnavailableError } from '@/services/local-model/modelErrors';
+import { AbortError } from '@/services/abort';
+import { ModelUnavailableError } from '@/services/local-model/modelErrors';
 import {
   CHUNK_INTERVAL_MS,
   FakeGeminiNanoNativeModule,
@@ -119,7 +120,7 @@ it('stops the stream on abort', async () => {
 
   controller.abort();
 
-  await expect(response).rejects.toThrow(ModelAbortError);
+  await expect(response).rejects.toThrow(AbortError);
   expect(nativeModule.stopStreaming).toHaveBeenCalledWith(
     nativeModule.startStreaming.mock.lastCall[2],
   );

@@ -1,4 +1,5 @@
-import { ModelAbortError, ModelTimeoutError } from '@/services/local-model/modelErrors';
+import { AbortError } from '@/services/abort';
+import { ModelTimeoutError } from '@/services/local-model/modelErrors';
 import { GENERATE_TIMEOUT_MS, QueuedLocalModel } from '@/services/local-model/QueuedLocalModel';
 import { createDeferred, createScriptedModel, settleAfter } from '../../support/modelStubs';
 
@@ -28,7 +29,7 @@ it('rejects an aborted call at once', async () => {
 
   controller.abort();
 
-  expect(await outcome).toBeInstanceOf(ModelAbortError);
+  expect(await outcome).toBeInstanceOf(AbortError);
 });
 
 it('holds a second call until an aborted one has settled', async () => {

@@ -1,5 +1,6 @@
 import { analyzeLesson } from '@/services/local-model/analyzeLesson';
-import { ModelAbortError, ModelUnavailableError } from '@/services/local-model/modelErrors';
+import { AbortError } from '@/services/abort';
+import { ModelUnavailableError } from '@/services/local-model/modelErrors';
 import { createAnalysisDocument, createFindingsResponse } from '../../support/aiFixtures';
 import { createScriptedModel, createTaskOptions } from '../../support/modelStubs';
 
@@ -91,5 +92,5 @@ it('rejects when the last response arrives after an abort', async () => {
     createTaskOptions(controller.signal),
   );
 
-  await expect(result).rejects.toThrow(ModelAbortError);
+  await expect(result).rejects.toThrow(AbortError);
 });

@@ -1,11 +1,8 @@
 import fc from 'fast-check';
 import { getTotalPlannedMinutes, segmentContentSchema } from '@/domain/lesson';
 import { draftLesson } from '@/services/local-model/draftLesson';
-import {
-  ModelAbortError,
-  ModelTimeoutError,
-  ModelUnavailableError,
-} from '@/services/local-model/modelErrors';
+import { AbortError } from '@/services/abort';
+import { ModelTimeoutError, ModelUnavailableError } from '@/services/local-model/modelErrors';
 import { createOutlineResponse, LESSON_DETAILS, SEGMENT_RESPONSE } from '../../support/aiFixtures';
 import { createScriptedModel, createTaskOptions } from '../../support/modelStubs';
 
@@ -151,7 +148,7 @@ describe('for any responses', () => {
           return lateResponse;
         });
 
-        await expect(draftLesson(model, BRIEF, options)).rejects.toThrow(ModelAbortError);
+        await expect(draftLesson(model, BRIEF, options)).rejects.toThrow(AbortError);
 
         expect(options.onProgress).toHaveBeenCalledTimes(completedCount);
         expect(model.generate).toHaveBeenCalledTimes(completedCount + 1);
