@@ -33,7 +33,7 @@ function parseList(text: string): PlanDraft {
 /** Applies the precedence of the notations: a table, then clock times, then durations. */
 function parseNotations(text: string): PlanDraft {
   const table = parseTable(text);
-  if (table?.hasHeader) return table;
+  if (table && (table.hasHeader || table.segments.length > MAX_SEGMENT_COUNT)) return table;
   const list = parseList(text);
   if (!table) return list;
   // A list can contain tabs and commas, so a table with no header must account for as much of it.

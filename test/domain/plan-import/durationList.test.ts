@@ -24,6 +24,14 @@ it.each([
   ['45 min – 1 hr', 45],
   ['3 x 10 min', 30],
   ['3×10min', 30],
+  ['10 min x 3', 30],
+  ['3 rotations x 10 min', 30],
+  ['10 or 15 min', 10],
+  ['.5 hr', 30],
+  ['1 hr 15', 75],
+  ['1 and a half hours', 90],
+  ['a quarter of an hour', 15],
+  ['twenty five minutes', 25],
   ['10′', 10],
   ['١٠ دقائق', 10],
   ['10분', 10],
@@ -59,6 +67,7 @@ it.each([
   '5-minute Starter',
   '5 mins: Starter',
   'Starter ........ 5 min',
+  'Starter........5 min',
   'Starter, 5 minutes.',
   'Starter【5分】',
   'Starter:\nDuration: 5 mins',
@@ -110,6 +119,10 @@ it.each([
   'Be packed up by 9:45',
   'Read John 3:16',
   'Time to share 3 ideas',
+  'Watch https://example.org/clip?t=3m',
+  'https://example.org/5-minute-maths',
+  'www.example.org/clip-2-min',
+  'Convert to minutes, e.g. 2 hours',
 ])('keeps %j as activity text', (line) => {
   expect(getActivities(`Main (20 min)\n${line}\nQuiz (5 min)`)).toEqual([line, '']);
 });
@@ -155,6 +168,18 @@ it.each([
   ['a sentence in a numbered list', '1. Hook (5 min)\n2. Read for 10 minutes', 'Hook=5; Read=10'],
   ['ordinal words', 'First 5 minutes: Hook\nNext 20 minutes: Model', 'Hook=5; Model=20'],
   ['a plan on one line', 'Hook 5 min, Model 20 min; Quiz 5 min', 'Hook=5; Model=20; Quiz=5'],
+  ['a plan that has lost its line breaks', 'Hook (5 min) Model (20 min)', 'Hook=5; Model=20'],
+  [
+    'a rate under a segment',
+    '30 min Stations\n10 min per station\n5 min Quiz',
+    'Stations=30; Quiz=5',
+  ],
+  [
+    'homework at the level of the segments',
+    '**Hook (5 min)**\n**Homework:** Read for 20 minutes',
+    'Hook=5',
+  ],
+  ['a title that holds a URL', 'See www.example.org/2-min (5 min)', 'See www.example.org/2-min=5'],
   ['one cell a line, time first', 'Time\nActivity\n5 min\nHook\n20 min\nModel', 'Hook=5; Model=20'],
   [
     'one cell a line, title first',

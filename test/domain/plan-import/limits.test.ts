@@ -22,6 +22,10 @@ it.each([
   expect(parsePlanText('Task (1 min)\n'.repeat(segmentCount)).error).toBe(expectedError);
 });
 
+it('refuses a table of 101 rows that has no header', () => {
+  expect(parsePlanText('Task\t5\n'.repeat(101)).error).toBe('tooManySegments');
+});
+
 it.each([
   ['3 hours', 120, 180],
   ['1,000 min', 120, 1000],

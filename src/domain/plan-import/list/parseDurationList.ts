@@ -5,7 +5,8 @@ import { assemblePlan, type ListDraft } from './assemblePlan';
 import { findHeadings, type ScannedLine } from './findHeadings';
 import { splitTimedLine } from './splitTimedLine';
 
-const INLINE_LIST_SEPARATOR = /[;,] | ?[→；] ?| (?:->|\/) /;
+/** Punctuation, or the space after "(5 min)" in text that has lost its line breaks. */
+const INLINE_LIST_SEPARATOR = /[;,] | ?[→；] ?| (?:->|\/) |(?<=\d ?[a-z]{1,7}\)) (?=[A-Z])/;
 
 function scanLine(line: PlanLine): ScannedLine {
   return { ...line, timing: splitTimedLine(line.content, findDurations(line.content)) };

@@ -1,5 +1,6 @@
 import { foldCharacters, getWords, hasLetter, hasLetterOrDigit } from '../text/characters';
 import {
+  isSegmentField,
   isTimeLabel,
   SENTENCE_WORDS_AFTER_TIME,
   SENTENCE_WORDS_BEFORE_TIME,
@@ -39,6 +40,8 @@ const TRAILING_PUNCTUATION = `${SEPARATORS}.([{⏰⏱⏲⏳⌛\uFE0F`;
 const ENDS_WITH_SEPARATOR = /(?:[-:;,|=@/·•→…⏰-⏳⌛\uFE0F]|\.\.) ?$/;
 const STARTS_WITH_SEPARATOR = /^\.? ?[)\]}]? ?[-:|=·•→]/;
 const ORDINAL_PREFIX = /^(?:first|next|last|final) $/i;
+/** "10 min per station" divides the time of the segment above it. */
+const RATE_SUFFIX = /^(?:per|each)\b/;
 const TITLES_ENDING_IN_PREPOSITION = /^(?:check|lead|sign|tune) in$/i;
 
 function trimStart(text: string): string {
@@ -71,7 +74,7 @@ function splitLeadingTime(after: string, isAmbiguous: boolean): Split | null {
     return { position: 'alone', title: '', remainder: text, isTentative: false };
   }
   const isDelimited = /^\.? ?[-:|=·•→)\]]/.test(foldCharacters(after));
-  if (!isDelimited && continuesSentence(text)) return null;
+  if (!isDelimited && (continuesSentence(text) || RATE_SUFFIX.test(text))) return null;
   const isTentative = !isDelimited && (isAmbiguous || startsInLowerCase(text));
   const title = isDelimited ? text : text.replace(/^(?:of|for) /, '');
   return { position: 'leading', title, remainder: '', isTentative };
@@ -128,6 +131,7 @@ function splitTrailingTime(before: string, after: string, isAmbiguous: boolean):
     SENTENCE_WORDS_BEFORE_TIME.has(title.toLowerCase().split(' ').at(-1) ?? '') &&
     !TITLES_ENDING_IN_PREPOSITION.test(title);
   if (followsSentenceWord || (isLong && after.startsWith('.'))) {
+    if (isSegmentField(title)) return null;
     return {
       position: 'sentenceEnd',
       title: title.replace(/ for$/i, ''),

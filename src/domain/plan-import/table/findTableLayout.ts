@@ -22,6 +22,9 @@ interface Column {
   header: string;
   /** One for each row. Empty for the rows that are not in the table's body. */
   cells: string[];
+  /** The time of each of `cells`. */
+  cellTimes: (CellTime | null)[];
+  /** `cellTimes` without the nulls. */
   times: CellTime[];
 }
 
@@ -54,8 +57,8 @@ function readColumns(rows: readonly TableRow[], headerIndex: number): Column[] {
     const header = rows[headerIndex]?.cells[index] ?? '';
     const rawCells = bodyRows.map((rowCells) => rowCells[index] ?? '');
     const cells = getTimeHeaderKind(header) ? rawCells.map(removeTimeNote) : rawCells;
-    const times = cells.map(parseTimeCell).filter((time) => time !== null);
-    return { index, header, cells, times };
+    const cellTimes = cells.map(parseTimeCell);
+    return { index, header, cells, cellTimes, times: cellTimes.filter((time) => time !== null) };
   });
 }
 
@@ -88,7 +91,7 @@ function joinRangeColumns(columns: readonly Column[]): Column[] {
     const cells = column.cells.map((cell, index) =>
       [cell, end.cells[index]].filter(Boolean).join('-'),
     );
-    return { ...column, cells };
+    return { ...column, cells, cellTimes: cells.map(parseTimeCell) };
   });
 }
 
@@ -131,7 +134,7 @@ export function findTableLayout(rows: readonly TableRow[]): TableLayout | null {
   const timeColumn = findTimeColumn(columns, headerIndex !== -1);
   if (!timeColumn) return null;
 
-  const rowMinutes = readTimeColumn(timeColumn.cells.map(parseTimeCell), timeColumn.header);
+  const rowMinutes = readTimeColumn(timeColumn.cellTimes, timeColumn.header);
   const isNumeric = (column: Column): boolean =>
     column.index === timeColumn.index ||
     isRowNumberColumn(column) ||

@@ -1,3 +1,4 @@
+import { MAX_SEGMENT_COUNT } from '../../limits';
 import type { PlanDraft, SegmentDraft } from '../planDraft';
 import { getWords } from '../text/characters';
 import { parseLines } from '../text/planLines';
@@ -93,9 +94,14 @@ function parseDelimitedText(text: string, delimiter: Delimiter): TableDraft | nu
 
 /** Parses a table with the delimiter that gives the most segments. Null if `text` holds none. */
 export function parseTable(text: string): TableDraft | null {
-  const tables = DELIMITERS.filter((delimiter) => text.includes(delimiter)).flatMap(
-    (delimiter) => parseDelimitedText(text, delimiter) ?? [],
-  );
+  const tables: TableDraft[] = [];
+  for (const delimiter of DELIMITERS) {
+    const table = text.includes(delimiter) && parseDelimitedText(text, delimiter);
+    if (!table) continue;
+    // The text will be refused, so the other delimiters need not be tried.
+    if (table.segments.length > MAX_SEGMENT_COUNT) return table;
+    tables.push(table);
+  }
   return (
     tables.sort(
       (a, b) => Number(b.hasHeader) - Number(a.hasHeader) || b.segments.length - a.segments.length,

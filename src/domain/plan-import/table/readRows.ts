@@ -11,11 +11,20 @@ export interface TableRow {
   text: string;
 }
 
+/**
+ * True if every cell that opens with a quotation mark closes with one. Papa Parse reports this too,
+ * but only after searching the rest of the line again at each stray mark, in quadratic time.
+ */
+function areQuotesBalanced(text: string, delimiter: Delimiter): boolean {
+  const boundary = `[\\n${delimiter}]`;
+  const quotedCell = new RegExp(`(?:^|${boundary})"([^"]*(?:""[^"]*)*" *(?=${boundary}|$))?`, 'g');
+  return [...text.matchAll(quotedCell)].every(([, closedText]) => closedText !== undefined);
+}
+
 function splitCells(text: string, delimiter: Delimiter): string[][] {
   const options = { delimiter, newline: '\n' } as const;
-  if (delimiter !== '|') {
-    const { data, errors } = parse<string[]>(text, options);
-    if (errors.length === 0) return data;
+  if (delimiter !== '|' && areQuotesBalanced(text, delimiter)) {
+    return parse<string[]>(text, options).data;
   }
   // Markdown and word processors do not quote cells, so there a quotation mark is text.
   const unquotedText = delimiter === '|' ? text.replace(/^ {0,8}\|/gm, '') : text;

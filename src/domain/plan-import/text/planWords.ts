@@ -38,8 +38,8 @@ export const NUMBERED_NOUNS = createWordSet(
 
 /** Words that make the time after them part of a sentence: "Swap after 5 minutes". */
 export const SENTENCE_WORDS_BEFORE_TIME = createWordSet(
-  'after allow another are at be by every final first for get give has have in is last lasts',
-  'least need needs next of only spend students take takes than the them to until wait within',
+  'after allow another are at be by e.g every final first for get give has have in is last',
+  'lasts least need needs next of only spend students take takes than the them to until wait within',
 );
 
 /** Words that make the time before them part of a sentence: "2 minutes before the end". */
@@ -57,8 +57,8 @@ const LESSON_FIELD_WORDS = createWordSet(
   'title topic unit year',
 );
 const SEGMENT_FIELD_WORDS = createWordSet(
-  'aim description equipment goal grouping instructions interaction materials notes objective',
-  'procedure purpose resources',
+  'aim description equipment goal grouping homework instructions interaction materials notes',
+  'objective procedure purpose resources',
 );
 const LABEL_QUALIFIERS = createWordSet(
   'allocated allocation allotted allowed approx approximate est estimated frame grand in needed of',

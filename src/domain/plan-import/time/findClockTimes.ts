@@ -1,5 +1,6 @@
-import { foldCharacters, WORD_END } from '../text/characters';
+import { WORD_END } from '../text/characters';
 import { MINUTES_PER_HOUR, UNIT_PATTERN } from '../text/unitWords';
+import { findMatches, getSearchText } from './searchLine';
 import { RANGE_SEPARATOR, type TimeMatch } from './timeMatch';
 
 const SUFFIX = `(?: ?(?:[ap]\\.?m\\.?|uhr|noon)${WORD_END})`;
@@ -26,9 +27,7 @@ function parseClockTime(text: string): number {
 
 /** Returns the clock times and clock ranges of a line whose whitespace is collapsed. */
 export function findClockTimes(line: string): TimeMatch[] {
-  const text = foldCharacters(line);
-  if (!/\d/.test(text)) return [];
-  return [...text.matchAll(CLOCK_RANGE)].map((match) => {
+  return findMatches(getSearchText(line), CLOCK_RANGE).map((match) => {
     const [matchedText, rangeStart, time = ''] = match;
     return {
       startIndex: match.index,

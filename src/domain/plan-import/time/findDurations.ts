@@ -1,10 +1,5 @@
-import {
-  createAlternation,
-  foldCharacters,
-  getWords,
-  WORD_END,
-  WORD_START,
-} from '../text/characters';
+import { createAlternation, getWords, WORD_END, WORD_START } from '../text/characters';
+import { NUMBER_WORDS } from '../text/numberWords';
 import { NUMBERED_NOUNS } from '../text/planWords';
 import {
   AMBIGUOUS_UNIT_WORDS,
@@ -12,43 +7,12 @@ import {
   MINUTES_PER_HOUR,
   UNIT_PATTERN,
 } from '../text/unitWords';
+import { findMatches, getSearchText } from './searchLine';
 import { RANGE_SEPARATOR, type TimeMatch } from './timeMatch';
 
-const NUMBER_WORDS = new Map(
-  Object.entries({
-    '¼': 0.25,
-    '½': 0.5,
-    '1/2': 0.5,
-    'half an': 0.5,
-    '¾': 0.75,
-    an: 1,
-    one: 1,
-    '1½': 1.5,
-    '1 ½': 1.5,
-    '1 1/2': 1.5,
-    two: 2,
-    three: 3,
-    four: 4,
-    five: 5,
-    six: 6,
-    seven: 7,
-    eight: 8,
-    nine: 9,
-    ten: 10,
-    twelve: 12,
-    fifteen: 15,
-    twenty: 20,
-    'twenty-five': 25,
-    thirty: 30,
-    'thirty-five': 35,
-    forty: 40,
-    'forty-five': 45,
-    fifty: 50,
-    sixty: 60,
-  }),
-);
-
-const NUMBER = `(?:${WORD_START}${createAlternation([...NUMBER_WORDS.keys()])}(?=[ -]|h)|\\d{1,12}(?:[.,]\\d{1,3}|:[0-5]\\d)?(?!\\d))`;
+/** ".5 hr". Before a unit of minutes, the point is more often a full stop or a leader dot. */
+const LEADING_DECIMAL = '(?<!\\.)\\.\\d{1,2}(?= ?h)';
+const NUMBER = `(?:${WORD_START}${createAlternation([...NUMBER_WORDS.keys()])}(?=[ -]|h)|(?:\\d{1,12}(?:[.,]\\d{1,3}|:[0-5]\\d)?|${LEADING_DECIMAL})(?!\\d))`;
 const NUMBER_START = '(?<![a-z\\d]|\\d[.,:/])';
 const UNIT = `(${UNIT_PATTERN})${WORD_END}`;
 const ESTIMATE_WORD =
@@ -56,14 +20,15 @@ const ESTIMATE_WORD =
 
 /** Groups: number, unit, then the number and unit of a second part ("1 hr 15 min", "1h30"). */
 const AMOUNT = new RegExp(
-  `(?:${NUMBER_START}|(?<=\\d ?x))(${NUMBER})\\+?(?:[ -]?${UNIT}(?:(?:\\.? |, | and )?(\\d{1,2})(?: ?${UNIT}|(?<=h\\d\\d|h \\d\\d(?=\\)|$))(?!\\d)))?)?`,
+  `(?:${NUMBER_START}|(?<=\\d ?x))(${NUMBER})\\+?(?:[ -]?${UNIT}(?:(?:\\.? |, | and )?(\\d{1,2})(?: ?${UNIT}|(?<=h\\d\\d|(?:h|hrs?|hours?) \\d\\d(?=\\)|$))(?!\\d)))?)?`,
   'gi',
 );
 /** A cheap test that most lines without an amount fail: a number word needs an English unit. */
 const AMOUNT_HINT = /[\d¼½¾]|min|hour/i;
 const THOUSANDS_SEPARATOR = /(?<=^[1-9]\d{0,2}),(?=\d{3}$)/;
 const RANGE_GAP = new RegExp(`^${RANGE_SEPARATOR}$`, 'i');
-const MULTIPLIER_PREFIX = /(?<![\w.])(\d{1,2}) ?[x×] ?$/i;
+const MULTIPLIER_PREFIX = /(?<![\w.])(\d{1,2})(?: [a-z]+s [x×] | ?[x×] ?)$/i;
+const MULTIPLIER_SUFFIX = /^ ?[x×] ?(\d{1,2})(?= ?[)\]]|$)/i;
 const ESTIMATE_PREFIX = new RegExp(`(?:${WORD_START}${ESTIMATE_WORD}|[~±约約]) ?$`, 'i');
 const ESTIMATE_SUFFIX = new RegExp(`^ ${ESTIMATE_WORD}(?= ?[)\\]]|$)`, 'i');
 /** How much of the text beside a match is searched, which bounds the work for each match. */
@@ -95,7 +60,7 @@ function getUnitMinutes(unitWord: string | undefined): number {
 function findAmounts(text: string): Amount[] {
   if (!AMOUNT_HINT.test(text)) return [];
   const hasLowerCase = text !== text.toUpperCase();
-  return [...text.matchAll(AMOUNT)].flatMap((match) => {
+  return findMatches(text, AMOUNT).flatMap((match) => {
     const [matchedText, numberText = '', unitWord, extraNumber, extraUnitWord] = match;
     const isClassName = hasLowerCase && /^\d+[HM]$/.test(matchedText);
     const isBareWord = unitWord === undefined && !/^\d/.test(numberText);
@@ -108,6 +73,10 @@ function findAmounts(text: string): Amount[] {
       extraMinutes: Number(extraNumber ?? 0) * getUnitMinutes(extraUnitWord),
     };
   });
+}
+
+function getTextAfter(text: string, index: number): string {
+  return text.slice(index, index + CONTEXT_LENGTH);
 }
 
 function getTextBefore(text: string, index: number): string {
@@ -138,12 +107,14 @@ function getCertainty({ unitWord, extraMinutes }: Amount): TimeMatch['certainty'
 
 /** `first` and `last` are the ends of a range, or the same amount. */
 function createMatch(text: string, first: Amount, last: Amount): TimeMatch {
-  const multiplier = MULTIPLIER_PREFIX.exec(getTextBefore(text, first.startIndex));
-  const valueIndex = first.startIndex - (multiplier?.[0].length ?? 0);
+  const multiplierBefore = MULTIPLIER_PREFIX.exec(getTextBefore(text, first.startIndex));
+  const multiplierAfter = MULTIPLIER_SUFFIX.exec(getTextAfter(text, last.endIndex));
+  const multiplier = Number((multiplierBefore ?? multiplierAfter)?.[1] ?? 1);
+  const valueIndex = first.startIndex - (multiplierBefore?.[0].length ?? 0);
   const prefix = ESTIMATE_PREFIX.exec(getTextBefore(text, valueIndex));
-  const suffix = ESTIMATE_SUFFIX.exec(text.slice(last.endIndex, last.endIndex + CONTEXT_LENGTH));
+  const suffix = multiplierAfter ?? ESTIMATE_SUFFIX.exec(getTextAfter(text, last.endIndex));
   const getMinutes = ({ value, unitWord = last.unitWord, extraMinutes }: Amount): number =>
-    (value * getUnitMinutes(unitWord) + extraMinutes) * Number(multiplier?.[1] ?? 1);
+    (value * getUnitMinutes(unitWord) + extraMinutes) * multiplier;
   return {
     startIndex: valueIndex - (prefix?.[0].length ?? 0),
     endIndex: last.endIndex + (suffix?.[0].length ?? 0),
@@ -155,7 +126,7 @@ function createMatch(text: string, first: Amount, last: Amount): TimeMatch {
 
 /** Returns the durations, ranges and bare numbers of a line whose whitespace is collapsed. */
 export function findDurations(line: string): TimeMatch[] {
-  const text = foldCharacters(line);
+  const text = getSearchText(line);
   const ranges: [first: Amount, last: Amount][] = [];
   for (const amount of findAmounts(text)) {
     const previous = ranges.at(-1);

@@ -11,4 +11,4 @@ export interface TimeMatch {
 }
 
 /** The source of a pattern for what joins the two values of a range. */
-export const RANGE_SEPARATOR = '(?: ?(?:--?|[~→]) ?| (?:to|until|bis|à) )';
+export const RANGE_SEPARATOR = '(?: ?(?:--?|[~→]) ?| (?:to|or|until|bis|à) )';

@@ -1,6 +1,7 @@
 import Info from 'lucide-react-native/icons/info';
 import { type ReactElement, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { PlanTotalBar } from '@/components/PlanTotalBar';
 import {
   Button,
@@ -10,6 +11,7 @@ import {
   Screen,
   ScreenFooter,
   ScreenScrollView,
+  spacing,
   Stack,
   Text,
   TopBar,
@@ -82,10 +84,12 @@ export function PastePreviewScreen({ route }: RouteProps<'PastePreview'>): React
         {unusedCount > 0 && <UnusedLines lines={plan.unusedLines} />}
       </ScreenScrollView>
       <ScreenFooter>
-        <PlanTotalBar
-          totalMinutes={getTotalPlannedMinutes(selectedSegments)}
-          targetMinutes={targetMinutes}
-        />
+        <Stack style={styles.totalBar}>
+          <PlanTotalBar
+            totalMinutes={getTotalPlannedMinutes(selectedSegments)}
+            targetMinutes={targetMinutes}
+          />
+        </Stack>
         {saveAction.hasFailed && <ErrorNotice message={t('common.errors.saveFailed')} />}
         <Button
           label={
@@ -100,3 +104,7 @@ export function PastePreviewScreen({ route }: RouteProps<'PastePreview'>): React
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  totalBar: { paddingBottom: spacing.sm },
+});
