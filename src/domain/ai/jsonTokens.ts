@@ -38,3 +38,17 @@ export function normalizeQuotes(jsonText: string): string {
     return /^\d/.test(token) ? quoteText(token) : token;
   });
 }
+
+/** An escaped backslash, or one that starts a LaTeX command and not an escape that a model means. */
+const LITERAL_BACKSLASH =
+  /\\(?:\\|(?=[a-mo-qsv-zA-Z()[\]]|neq|right|t(?:imes|ext|heta)|u(?![\dA-Fa-f]{4})))/g;
+
+/** Escapes the backslashes of `\frac` and `\times`, which JSON reads as a form feed and a tab. */
+export function escapeLatexBackslashes(jsonText: string): string {
+  return jsonText.replace(LITERAL_BACKSLASH, '\\\\');
+}
+
+/** Counts the keys of valid `jsonText` at every depth, repeated ones included. */
+export function countKeys(jsonText: string): number {
+  return [...jsonText.matchAll(/"(?:\\.|[^"\\])*"(\s*:)?/g)].filter(([, colon]) => colon).length;
+}

@@ -42,10 +42,17 @@ const minutesSchema = z.preprocess(
   z.number().min(SEGMENT_MINUTES_RANGE.min).max(SEGMENT_MINUTES_RANGE.max),
 );
 
+/** The "1." and "(10 min)" of a title, which reordering and fitting the minutes would make wrong. */
+const TITLE_ANNOTATIONS = /^\d{1,2}[.)] | \(\d+ ?min\w*\.?\)$/gi;
+
+const titleSchema = createModelTextSchema(MAX_TEXT_LENGTH.segmentTitle).transform((title) =>
+  title.replace(TITLE_ANNOTATIONS, ''),
+);
+
 const outlineSchema = z
   .array(
     createModelObjectSchema({
-      title: createModelTextSchema(MAX_TEXT_LENGTH.segmentTitle),
+      title: titleSchema,
       minutes: minutesSchema,
       intent: z.string().catch('').transform(findIntent),
     }),

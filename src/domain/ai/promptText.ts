@@ -40,5 +40,5 @@ export function formatCheckpointList(checkpoints: readonly Checkpoint[]): string
 }
 
 export function formatResponseInstruction(responseShape: string): string {
-  return `Reply with JSON only, on one line, in this shape:\n${responseShape}`;
+  return `Reply with JSON only, on one line, with no Markdown or LaTeX, in this shape:\n${responseShape}`;
 }

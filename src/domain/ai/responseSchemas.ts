@@ -3,7 +3,7 @@ import { normalizeSingleLineText, truncateText } from '../text';
 
 /** Guided generation forces even a refusal into the requested fields. */
 const REFUSAL =
-  /\bI(?: cannot| can['’]t|(?: am|['’]m) (?:unable|not able) to) (?:assist|help with|fulfil|comply|create|generate|provide)|^As an AI\b/i;
+  /\bI(?: cannot| can['’]t|(?: am|['’]m) (?:unable|not able) to) (?:assist|help with|fulfil|comply|create|generate|provide)|^As an AI\b|^(?:I['’]m )?sorry,? (?:but )?I (?:cannot|can['’]t) (?:do|help|write|answer)\b/i;
 /** Empty text, or the "..." of the prompt's response shape. */
 const PLACEHOLDER = /^[.…\s]*$/;
 const CHECKPOINT_ID = /\d+\.\d+/;
@@ -55,9 +55,15 @@ export function createOptionalListSchema<Item>(itemSchema: z.ZodType<Item>): z.Z
     );
 }
 
-/** Returns the member `key` of `value` in any letter case, or `value` if it has no such member. */
+/**
+ * Returns the member `key` of `value` in any letter case, or `value` if it has no such member. An
+ * object whose only member is an object or array is a wrapper, whatever name the model gave it.
+ */
 export function unwrapMember(value: unknown, key: string): unknown {
-  const entry =
-    isRecord(value) && Object.entries(value).find(([name]) => name.toLowerCase() === key);
-  return entry ? entry[1] : value;
+  if (!isRecord(value)) return value;
+  const entry = Object.entries(value).find(([name]) => name.toLowerCase() === key);
+  if (entry) return entry[1];
+  const [member, ...otherMembers] = Object.values(value);
+  const isWrapper = otherMembers.length === 0 && (isRecord(member) || Array.isArray(member));
+  return isWrapper ? unwrapMember(member, key) : value;
 }

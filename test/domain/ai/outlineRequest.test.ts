@@ -98,6 +98,24 @@ it('reads keys in any letter case', () => {
   expect(parseMinutes('{"Segments":[{"Title":"Hook","MINUTES":5}]}')).toEqual([50]);
 });
 
+it.each([
+  '{"outline":[{"title":"Hook","minutes":5}]}',
+  '{"lesson":{"segments":[{"title":"Hook","minutes":5}]}}',
+])('reads the segments of the wrapper %s', (responseText) => {
+  expect(parseMinutes(responseText)).toEqual([50]);
+});
+
+it.each(['1. Hook', 'Hook (5 min)', '2) Hook (10 minutes)'])(
+  'removes the numbering and minutes from the title "%s"',
+  (title) => {
+    expect(parseFirstSegment({ title }).title).toBe('Hook');
+  },
+);
+
+it('accepts a title that starts with "I can\'t"', () => {
+  expect(parseFirstSegment({ title: "I can't do this yet" }).title).toBe("I can't do this yet");
+});
+
 it('removes Markdown emphasis from a title', () => {
   expect(parseFirstSegment({ title: ' **Mystery bottle** ' }).title).toBe('Mystery bottle');
 });
@@ -106,7 +124,7 @@ it('cuts a title to 80 characters', () => {
   expect(parseFirstSegment({ title: 'x'.repeat(200) }).title).toHaveLength(80);
 });
 
-it.each(['', '...', "I'm sorry, but I can't assist with that."])(
+it.each(['', '...', "I'm sorry, but I can't assist with that.", 'Sorry, I can’t do that'])(
   'rejects the title "%s"',
   (title) => {
     expect(() => parseFirstSegment({ title })).toThrow();

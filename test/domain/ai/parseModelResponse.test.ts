@@ -72,6 +72,11 @@ describe('repairs', () => {
     ['a missing comma on one line', '{"a":"x" "b":"y"}', { a: 'x', b: 'y' }],
     ['a missing comma', '{"a":"x"\n"b":"y ]"}', { a: 'x', b: 'y ]' }],
     ['a missing comma between objects', '[{"a":1} {"a":2}]', [{ a: 1 }, { a: 2 }]],
+    [
+      'unescaped LaTeX',
+      '{"a":"\\(\\frac{1}{2} \\times 3\\)"}',
+      { a: '\\(\\frac{1}{2} \\times 3\\)' },
+    ],
     ['an unquoted unit', '{"minutes": 10 minutes}', { minutes: '10 minutes' }],
   ])('%s', (_name, responseText, expected) => {
     expect(parseModelResponse(responseText)).toEqual(expected);
@@ -84,6 +89,7 @@ it.each([
   'Say "[" then \\',
   'Wait... ```json',
   'See a://b /* c',
+  'Simplify \\frac{2}{4}\nthen\tcheck',
 ])('keeps the string %s unchanged', (activity) => {
   expect(parseModelResponse(`Plan: ${JSON.stringify({ activity })} Done.`)).toEqual({ activity });
 });
@@ -104,6 +110,12 @@ describe('rejects', () => {
     ['an unclosed reasoning block', `<think>Perhaps ${PLAN_JSON}`],
     ['a missing bracket', '{"segments":[{"minutes":5}}'],
     ['a value closed early', '{"segments":[{"minutes":5}]},{"minutes":10}]}'],
+    ['an answer split into two values', '{"activity":"Sort the cards"}\n{"materials":["Cards"]}'],
+    ['an answer whose second value is longer', '{"minutes":5} {"minutes":10}'],
+    [
+      'two items merged into one object',
+      '[{"title":"Hook","minutes":5,"title":"Quiz","minutes":10}]',
+    ],
     ['a list abbreviated with an ellipsis', '{"segments":[{"minutes":5}, ...]}'],
   ])('%s', (_name, responseText) => {
     expect(() => parseModelResponse(responseText)).toThrow();
