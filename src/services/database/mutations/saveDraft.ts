@@ -1,13 +1,12 @@
 import type { DraftInputs } from '@/domain/ai/draftForm';
 import { lessonSchema } from '@/domain/lesson';
-import { createId } from '../createId';
 import type { Database } from '../Database';
 import { getLessonDocument } from '../queries/findLessonDocument';
 import { saveLessons } from '../repositories/lessonRepository';
 import { createLesson } from './lessonMutations';
 import { runLessonTransaction } from './runLessonTransaction';
 import type { SavePlanInput } from './savePlan';
-import { updatePlan } from './updatePlan';
+import { insertSegments } from './updatePlan';
 
 export interface SaveDraftInput extends SavePlanInput {
   changes: DraftInputs;
@@ -25,10 +24,7 @@ export async function saveDraft(
   await runLessonTransaction(database, lessonId, async (sql) => {
     const { lesson } = await getLessonDocument(sql, lessonId);
     await saveLessons(sql, [lessonSchema.parse({ ...lesson, ...changes })]);
-    await updatePlan(sql, lessonId, (storedEntries) => [
-      ...(mode === 'append' ? storedEntries : []),
-      ...segments.map((segment) => ({ ...segment, id: createId() })),
-    ]);
+    await insertSegments(sql, lessonId, { segments, mode });
   });
   return lessonId;
 }

@@ -1,9 +1,10 @@
 import type { PlanDestination } from '@/domain/lesson';
 import type { Database } from '../Database';
 import { createLesson } from './lessonMutations';
-import { addSegments, type AddSegmentsInput } from './segmentMutations';
+import { addSegments } from './segmentMutations';
+import type { PlanAddition } from './updatePlan';
 
-export interface SavePlanInput extends Pick<AddSegmentsInput, 'segments' | 'mode'> {
+export interface SavePlanInput extends PlanAddition {
   destination: PlanDestination;
 }
 

@@ -3,18 +3,11 @@ import type { SegmentContent } from '@/domain/lesson';
 import { createId } from '../createId';
 import type { Database } from '../Database';
 import { runLessonTransaction } from './runLessonTransaction';
-import { type PlanEntry, updatePlan } from './updatePlan';
+import { insertSegments, type PlanAddition, type PlanEntry, updatePlan } from './updatePlan';
 
 interface SegmentReference {
   lessonId: string;
   segmentId: string;
-}
-
-export interface AddSegmentsInput {
-  lessonId: string;
-  segments: readonly SegmentContent[];
-  /** `replace` first deletes the stored segments, with their timings and ratings. */
-  mode: 'append' | 'replace';
 }
 
 function runPlanTransaction(
@@ -27,12 +20,9 @@ function runPlanTransaction(
 
 export function addSegments(
   database: Database,
-  { lessonId, segments, mode }: AddSegmentsInput,
+  { lessonId, ...addition }: PlanAddition & { lessonId: string },
 ): Promise<void> {
-  const newEntries = segments.map((segment) => ({ ...segment, id: createId() }));
-  return runPlanTransaction(database, lessonId, (entries) =>
-    mode === 'append' ? [...entries, ...newEntries] : newEntries,
-  );
+  return runLessonTransaction(database, lessonId, (sql) => insertSegments(sql, lessonId, addition));
 }
 
 export function updateSegment(

@@ -1,5 +1,6 @@
 import { type SegmentContent, segmentContentSchema } from '@/domain/lesson';
 import { MAX_SEGMENT_COUNT } from '@/domain/limits';
+import { createId } from '../createId';
 import { findUnfinishedRun } from '../repositories/runRepository';
 import {
   deleteSegmentsExcept,
@@ -9,6 +10,12 @@ import {
 import type { SqlExecutor } from '../SqlConnection';
 
 export type PlanEntry = SegmentContent & { id: string };
+
+export interface PlanAddition {
+  segments: readonly SegmentContent[];
+  /** `replace` first deletes the stored segments, with their timings and ratings. */
+  mode: 'append' | 'replace';
+}
 
 function getScheduleKey(entries: readonly PlanEntry[]): string {
   return entries.map(({ id, plannedMinutes }) => `${id}:${plannedMinutes}`).join();
@@ -44,4 +51,16 @@ export async function updatePlan(
   const segmentIds = segments.map(({ id }) => id);
   await deleteSegmentsExcept(sql, lessonId, segmentIds);
   await segmentTable.upsert(sql, segments);
+}
+
+/** Stores `segments` under new ids, after or in place of the lesson's stored segments. */
+export function insertSegments(
+  sql: SqlExecutor,
+  lessonId: string,
+  { segments, mode }: PlanAddition,
+): Promise<void> {
+  const newEntries = segments.map((segment) => ({ ...segment, id: createId() }));
+  return updatePlan(sql, lessonId, (storedEntries) =>
+    mode === 'append' ? [...storedEntries, ...newEntries] : newEntries,
+  );
 }

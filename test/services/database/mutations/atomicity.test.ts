@@ -156,6 +156,7 @@ it('covers every mutation', () => {
   // These are steps of the mutations above, or change no row.
   expect(uncoveredNames.sort()).toEqual([
     'insertMissingLessons',
+    'insertSegments',
     'purgeDeletedRows',
     'runLessonTransaction',
     'updatePlan',
