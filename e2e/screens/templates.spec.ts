@@ -22,3 +22,20 @@ test('template picker, preview and failed save', async ({ page }) => {
   await getButton(page, 'Use this template').click();
   await expect(getButton(page, /^Exit ticket, 7 min/)).toBeVisible();
 });
+
+test('template for a lesson that has segments, where AI is unavailable', async ({ page }) => {
+  await openPreview(page, { samples: 'typical', model: 'unavailable' });
+  await openLesson(page, 'Particles and diffusion');
+  await getButton(page, 'Lesson options').click();
+  await getButton(page, 'Draft with AI').click();
+  await expect(getButton(page, 'Back to the lesson')).toBeVisible();
+  await captureScreen(page, 'drafting/unavailable-with-plan');
+
+  await getButton(page, 'Use a template').click();
+  await getButton(page, /^5E inquiry,/).click();
+  await expect(page.getByText(/^These go after the \d+ segments/)).toBeVisible();
+  await captureScreen(page, 'templates/append', OTHER_VIEWPORTS);
+
+  await getButton(page, 'Use this template').click();
+  await expect(getButton(page, /^Engage, \d+ min/)).toBeVisible();
+});

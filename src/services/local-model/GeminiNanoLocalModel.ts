@@ -1,8 +1,8 @@
 import type { LLMMessage, LLMStreamEvent } from 'expo-ai-kit';
 import { MS_PER_MINUTE } from '@/domain/time';
+import { throwIfAborted } from '../abort';
 import { createId } from '../database/createId';
 import type { GenerateOptions, LocalModel } from './LocalModel';
-import { throwIfAborted } from '../abort';
 import { ModelUnavailableError } from './modelErrors';
 import { rejectOnAbort } from './rejectOnAbort';
 

@@ -1,7 +1,7 @@
 import { Mutex } from 'async-mutex';
 import { estimateTokenCount, MAX_PROMPT_TOKENS } from '@/domain/ai/tokenBudget';
-import type { GenerateOptions, LocalModel } from './LocalModel';
 import { throwIfAborted } from '../abort';
+import type { GenerateOptions, LocalModel } from './LocalModel';
 import { ModelTimeoutError } from './modelErrors';
 import { rejectOnAbort } from './rejectOnAbort';
 

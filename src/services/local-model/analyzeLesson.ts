@@ -6,8 +6,8 @@ import {
 import { createFindingsRequest } from '@/domain/ai/findingsRequest';
 import { getAnalyzableOutcomes } from '@/domain/ai/segmentEvidence';
 import type { LessonDocument, Segment } from '@/domain/lesson';
-import type { LocalModel } from './LocalModel';
 import { throwIfAborted } from '../abort';
+import type { LocalModel } from './LocalModel';
 import { ModelUnavailableError } from './modelErrors';
 import { requestValidResponse } from './requestValidResponse';
 

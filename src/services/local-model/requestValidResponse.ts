@@ -1,6 +1,6 @@
 import type { ModelRequest } from '@/domain/ai/modelRequest';
-import type { LocalModel } from './LocalModel';
 import { throwIfAborted } from '../abort';
+import type { LocalModel } from './LocalModel';
 import { ModelTimeoutError, ModelUnavailableError } from './modelErrors';
 
 /** Gemini Nano has no sampling options, so only a changed prompt gives a different response. */

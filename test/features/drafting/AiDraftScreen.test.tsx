@@ -206,6 +206,18 @@ describe('the preview', () => {
   });
 });
 
+it('replaces the message of a failed draft with that of an invalid field', async () => {
+  await launchAppOnNewDraft(createAppWithModel('malformed'));
+  await generateDraft();
+  await screen.findByText(DRAFT_FAILED_MESSAGE);
+  await fillField('Target minutes', '200');
+
+  await generateDraft();
+
+  expect(await screen.findByText('Enter a whole number from 10 to 180')).toBeOnTheScreen();
+  expect(screen.queryByText(DRAFT_FAILED_MESSAGE)).toBeNull();
+});
+
 describe('a lesson that has segments', () => {
   it.each([
     ['Add to the end', ['Segment 1', ...DRAFT_TITLES]],

@@ -1,8 +1,8 @@
-import { act, screen } from '@testing-library/react-native';
-import { lessonsScreens } from '@/features/lessons';
+import { screen } from '@testing-library/react-native';
+import { createAppWithModel, launchAppOnStoredDraft } from '../../support/aiActions';
 import { createSegments, readLesson } from '../../support/factories';
 import { getSegmentTitles } from '../../support/planActions';
-import { launchAppOnLesson, TestApp } from '../../support/TestApp';
+import { launchAppOnLesson } from '../../support/TestApp';
 import { fillField, pressButton } from '../../support/userActions';
 
 const INQUIRY_TITLES = ['Engage', 'Explore', 'Explain', 'Elaborate', 'Evaluate'];
@@ -55,9 +55,7 @@ it('reports a failed save and keeps the preview', async () => {
 });
 
 it('creates a new lesson where on-device AI is unavailable', async () => {
-  const app = new TestApp();
-  app.localModel.mode = 'unavailable';
-  await app.launch();
+  await createAppWithModel('unavailable').launch();
   await pressButton('Generate with AI');
   await fillField('Title', 'Magnets');
   await pressButton('Generate');
@@ -73,9 +71,8 @@ it('creates a new lesson where on-device AI is unavailable', async () => {
 describe('for a lesson that has segments', () => {
   async function previewOnStoredPlan(segmentCount: number) {
     const segments = createSegments(...Array(segmentCount).fill(5));
-    const { lessonId } = await launchAppOnLesson({ segments });
-    const { navigation } = screen.UNSAFE_getByType(lessonsScreens.LessonDocument.screen).props;
-    act(() => navigation.navigate('Templates', { destination: { lessonId } }));
+    await launchAppOnStoredDraft({ segments }, createAppWithModel('unavailable'));
+    await pressButton('Use a template');
     await pressButton(/^5E inquiry,/);
   }
 

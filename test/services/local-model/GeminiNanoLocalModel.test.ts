@@ -1,9 +1,9 @@
+import { AbortError } from '@/services/abort';
 import {
   CALL_INTERVAL_MS,
   DOWNLOAD_RECHECK_MS,
   GeminiNanoLocalModel,
 } from '@/services/local-model/GeminiNanoLocalModel';
-import { AbortError } from '@/services/abort';
 import { ModelUnavailableError } from '@/services/local-model/modelErrors';
 import {
   CHUNK_INTERVAL_MS,

@@ -1,5 +1,5 @@
-import { analyzeLesson } from '@/services/local-model/analyzeLesson';
 import { AbortError } from '@/services/abort';
+import { analyzeLesson } from '@/services/local-model/analyzeLesson';
 import { ModelUnavailableError } from '@/services/local-model/modelErrors';
 import { createAnalysisDocument, createFindingsResponse } from '../../support/aiFixtures';
 import { createScriptedModel, createTaskOptions } from '../../support/modelStubs';

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { getTotalPlannedMinutes, segmentContentSchema } from '@/domain/lesson';
-import { draftLesson } from '@/services/local-model/draftLesson';
 import { AbortError } from '@/services/abort';
+import { draftLesson } from '@/services/local-model/draftLesson';
 import { ModelTimeoutError, ModelUnavailableError } from '@/services/local-model/modelErrors';
 import { createOutlineResponse, LESSON_DETAILS, SEGMENT_RESPONSE } from '../../support/aiFixtures';
 import { createScriptedModel, createTaskOptions } from '../../support/modelStubs';

@@ -92,7 +92,7 @@ export function DraftFlow({
           hasSaveFailed={saveMutation.isError}
           onAccept={(mode) => saveSegments(draft, mode)}
           onRegenerate={() => generation.generate(draftDetails)}
-          onCancel={generation.discardDrafts}
+          onCancel={generation.reset}
         />
       );
     }
@@ -112,7 +112,7 @@ export function DraftFlow({
         control={form.control}
         details={details}
         hasGenerationFailed={generation.hasFailed}
-        onSubmit={() => void form.handleSubmit(handleGenerate)()}
+        onSubmit={() => void form.handleSubmit(handleGenerate, generation.reset)()}
       />
     );
   }

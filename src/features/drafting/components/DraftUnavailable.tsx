@@ -31,7 +31,6 @@ export function DraftUnavailable({
           label={t(hasPlan ? 'drafting.unavailable.backToLesson' : 'lessons.form.createBlank')}
           onPress={onOpenLesson}
         />
-
         <Button
           label={t('planning.empty.template')}
           icon={LayoutTemplate}

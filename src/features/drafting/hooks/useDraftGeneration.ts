@@ -14,7 +14,8 @@ interface DraftGeneration {
   hasFailed: boolean;
   generate: (details: LessonDetails) => void;
   cancel: () => void;
-  discardDrafts: () => void;
+  /** Discards the drafts and clears `hasFailed`. */
+  reset: () => void;
 }
 
 /** Holds drafts in memory only. */
@@ -51,7 +52,7 @@ export function useDraftGeneration(): DraftGeneration {
       abortController.abort();
       setProgress(null);
     },
-    discardDrafts: () => {
+    reset: () => {
       setDrafts([]);
       setHasFailed(false);
     },
