@@ -11,13 +11,10 @@ import {
 } from '../support/preview';
 import { setViewport } from '../support/viewport';
 
+const PHONE = { width: 390, height: 844 };
 const SHORT_PHONE = { width: 375, height: 667 };
 const PHONE_LANDSCAPE = { width: 844, height: 390 };
-const DISPLAY_VIEWPORTS = [
-  { width: 1024, height: 768 },
-  { width: 1920, height: 1080 },
-  { width: 390, height: 844 },
-];
+const DISPLAY_VIEWPORTS = [{ width: 1024, height: 768 }, { width: 1920, height: 1080 }, PHONE];
 
 async function startNextLesson(page: Page, samples: 'typical' | 'extreme' = 'typical') {
   await openPreview(page, { samples });
@@ -48,7 +45,7 @@ async function closeProjection(page: Page) {
 
 test('Live teach', async ({ page }) => {
   await startNextLesson(page);
-  await captureScreen(page, 'teaching/live-alert-offer');
+  await captureScreen(page, 'teaching/live-alert-offer', OTHER_VIEWPORTS);
   await getButton(page, 'No thanks').click();
   await page.clock.fastForward('22:00');
   await captureScreen(page, 'teaching/live', [...OTHER_VIEWPORTS, SHORT_PHONE, PHONE_LANDSCAPE]);
@@ -58,6 +55,20 @@ test('Live teach', async ({ page }) => {
   await page.clock.fastForward('32:00');
   await captureScreen(page, 'teaching/live-overrun');
 });
+
+for (const samples of ['typical', 'extreme'] as const) {
+  test(`Now and Next need no scrolling at any size, ${samples} lesson`, async ({ page }) => {
+    await startNextLesson(page, samples);
+    await expect(getButton(page, 'No thanks')).toBeVisible();
+
+    for (const viewport of [PHONE, SHORT_PHONE, PHONE_LANDSCAPE, ...OTHER_VIEWPORTS]) {
+      await setViewport(page, viewport);
+
+      await expect(page.getByRole('timer', { name: /left$/ })).toBeInViewport({ ratio: 0.99 });
+      await expect(page.getByText('Next', { exact: true }).first()).toBeInViewport({ ratio: 0.99 });
+    }
+  });
+}
 
 test('Live teach, sheets and errors', async ({ page }) => {
   await startNextLesson(page);

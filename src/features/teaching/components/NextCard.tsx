@@ -8,28 +8,41 @@ import { NextTile } from './NextTile';
 
 interface NextCardProps {
   segment: Segment | undefined;
+  isCompact: boolean;
 }
 
-export function NextCard({ segment }: NextCardProps): ReactElement {
+/** The card does not scroll, so larger text would take the height that the Now card needs. */
+const TEXT_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: 1.4 };
+
+export function NextCard({ segment, isCompact }: NextCardProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <Card accessible background="surfaceMuted" style={styles.card}>
+    <Card
+      accessible
+      background="surfaceMuted"
+      style={isCompact ? styles.compactCard : styles.regularCard}
+    >
       <Row gap="md">
-        <NextTile segment={segment} size={42} />
+        <NextTile segment={segment} size={isCompact ? 34 : 42} />
         <Stack grow>
-          <Text variant="overline" color="textSecondary">
+          <Text variant="overline" color="textSecondary" {...TEXT_PROPS}>
             {t('teaching.next')}
           </Text>
-          <Text variant="item" numberOfLines={2}>
+          <Text variant="item" {...TEXT_PROPS}>
             {segment?.title ?? t('teaching.endOfLesson')}
           </Text>
         </Stack>
-        {segment && <Text weight="heavy">{formatMinutes(segment.plannedMinutes)}</Text>}
+        {segment && (
+          <Text weight="heavy" {...TEXT_PROPS}>
+            {formatMinutes(segment.plannedMinutes)}
+          </Text>
+        )}
       </Row>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { paddingVertical: spacing.md },
+  regularCard: { paddingVertical: spacing.md },
+  compactCard: { paddingVertical: spacing.sm, paddingHorizontal: spacing.md },
 });

@@ -24,7 +24,7 @@ export function NotificationOffer(): ReactElement | null {
     <Card background="primaryContainer" style={styles.card}>
       <Row gap="xs">
         <Stack grow>
-          <Text variant="caption" weight="bold">
+          <Text variant="caption" weight="bold" maxFontSizeMultiplier={1.4}>
             {t('teaching.notifications.offer')}
           </Text>
         </Stack>
@@ -48,5 +48,5 @@ export function NotificationOffer(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  card: { paddingVertical: spacing.sm, paddingRight: spacing.xs },
+  card: { marginBottom: spacing.sm, paddingVertical: spacing.sm, paddingRight: spacing.xs },
 });

@@ -9,9 +9,10 @@ import type { RunState } from '@/domain/run';
 import { joinDetails } from '@/services/i18n/formatters';
 import { useAppNavigation } from '@/state/navigation';
 import { dispatchRunCommand } from '@/state/runStore';
-import type { LiveLayout } from '../hooks/useLiveLayout';
+import type { LiveLayout } from '../liveLayout';
 import { formatPosition } from '../runText';
 import { ChimeFlash } from './ChimeFlash';
+import { LINE_HEIGHT_RATIO } from './ScaledText';
 import { SegmentCountdown } from './SegmentCountdown';
 import { SegmentTransition } from './SegmentTransition';
 
@@ -22,6 +23,10 @@ interface NowCardProps {
 }
 
 const EXTENSION_MINUTES = [1, 5];
+/** A longer title is set smaller, so that three lines of it are no taller than the ring. */
+const MAX_SHORT_TITLE_LENGTH = 24;
+const LONG_TITLE_SCALE = 0.75;
+const MIN_TITLE_FONT_SIZE = 17;
 
 function extendSegment(minutes: number): void {
   triggerHaptic('selection');
@@ -33,18 +38,26 @@ export function NowCard({ state, segment, layout }: NowCardProps): ReactElement 
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { id: segmentId, lessonId, title, intent, activity } = segment;
+  const gap = layout.hasCompactCards ? 'sm' : 'md';
+  const titleScale = title.length > MAX_SHORT_TITLE_LENGTH ? LONG_TITLE_SCALE : 1;
+  const fontSize = Math.max(MIN_TITLE_FONT_SIZE, layout.titleFontSize * titleScale);
   return (
-    <Card gap="md" style={styles.card}>
-      <SegmentTransition segmentId={segmentId} style={styles.content}>
+    <Card gap={gap} style={[styles.card, layout.hasCompactCards && styles.compactCard]}>
+      <SegmentTransition segmentId={segmentId} style={{ gap: spacing[gap] }}>
         <Row gap="md">
           <Stack grow gap="xs" align="flex-start">
             <Text variant="overline" color="textSecondary">
               {joinDetails([t('teaching.now'), formatPosition(state)])}
             </Text>
-            <Text variant="heading" role="heading" numberOfLines={3} style={styles.title}>
+            <Text
+              variant="heading"
+              role="heading"
+              numberOfLines={3}
+              style={[styles.title, { fontSize, lineHeight: fontSize * LINE_HEIGHT_RATIO }]}
+            >
               {title}
             </Text>
-            {intent && <IntentChip intent={intent} />}
+            {intent && layout.hasIntentChip && <IntentChip intent={intent} />}
           </Stack>
           <SegmentCountdown state={state} intent={intent} size={layout.ringSize} />
         </Row>
@@ -77,7 +90,7 @@ export function NowCard({ state, segment, layout }: NowCardProps): ReactElement 
 
 const styles = StyleSheet.create({
   card: { padding: spacing.gutter, borderRadius: radii.featureCard },
-  content: { gap: spacing.md },
-  title: { alignSelf: 'stretch', fontSize: 24, lineHeight: 29 },
+  compactCard: { padding: spacing.md + 2 },
+  title: { alignSelf: 'stretch' },
   action: { flexGrow: 1, paddingHorizontal: spacing.sm },
 });

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ErrorNotice } from '@/design-system';
+import { StyleSheet, View } from 'react-native';
+import { ErrorNotice, spacing } from '@/design-system';
 import { useServices } from '@/services/ServicesContext';
 import { useRunStore } from '@/state/runStore';
 import { saveActiveRun } from '../saveActiveRun';
@@ -11,9 +12,15 @@ export function RunSaveNotice(): ReactElement | null {
   const hasSaveFailed = useRunStore((store) => store.hasSaveFailed);
   if (!hasSaveFailed) return null;
   return (
-    <ErrorNotice
-      message={t('teaching.runSaveFailed')}
-      onRetry={() => void saveActiveRun(database)}
-    />
+    <View style={styles.notice}>
+      <ErrorNotice
+        message={t('teaching.runSaveFailed')}
+        onRetry={() => void saveActiveRun(database)}
+      />
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  notice: { marginBottom: spacing.sm },
+});

@@ -2,28 +2,12 @@ import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import SkipBack from 'lucide-react-native/icons/skip-back';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
-import type { ComponentProps, ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { IconButton, Row, Stack, Text, triggerHaptic } from '@/design-system';
+import { triggerHaptic } from '@/design-system';
 import { isOnLastSegment, type RunState } from '@/domain/run';
 import { dispatchRunCommand } from '@/state/runStore';
-
-interface TransportButtonProps extends ComponentProps<typeof IconButton> {
-  /** Defaults to `label`. */
-  caption?: string;
-}
-
-function TransportButton({ caption, ...buttonProps }: TransportButtonProps): ReactElement {
-  return (
-    <Stack gap="xs" align="center" style={styles.button}>
-      <IconButton {...buttonProps} />
-      <Text aria-hidden variant="caption" color="textSecondary" maxFontSizeMultiplier={1.4}>
-        {caption ?? buttonProps.label}
-      </Text>
-    </Stack>
-  );
-}
+import { SIDE_BUTTON_RATIO, TransportButton } from './TransportButton';
 
 interface TransportControlsProps {
   state: RunState;
@@ -31,14 +15,13 @@ interface TransportControlsProps {
   size: number;
 }
 
-const SIDE_BUTTON_RATIO = 0.78;
-
+/** Previous, Pause and Next, as items of the parent's row. */
 export function TransportControls({ state, size }: TransportControlsProps): ReactElement {
   const { t } = useTranslation();
   const toggleType = state.pausedAt === null ? 'pause' : 'resume';
   // Previous and Next get their haptic from the transition that they cause.
   return (
-    <Row align="flex-end" justify="center">
+    <>
       <TransportButton
         icon={SkipBack}
         label={t('teaching.controls.previous')}
@@ -64,10 +47,6 @@ export function TransportControls({ state, size }: TransportControlsProps): Reac
         disabled={isOnLastSegment(state)}
         onPress={() => dispatchRunCommand({ type: 'next' })}
       />
-    </Row>
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  button: { flex: 1, maxWidth: 100 },
-});

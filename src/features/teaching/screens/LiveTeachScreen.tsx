@@ -1,22 +1,17 @@
 import Cast from 'lucide-react-native/icons/cast';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Button, Screen, spacing, Stack, Text, TopBar } from '@/design-system';
-import { joinDetails } from '@/services/i18n/formatters';
+import { Button, Screen, spacing, Stack, TopBar } from '@/design-system';
 import { useAppNavigation } from '@/state/navigation';
-import { useLessonDocument } from '@/state/useLessonDocument';
-import { ElapsedClock } from '../components/ElapsedClock';
-import { EndLessonButton } from '../components/EndLessonButton';
 import { NextCard } from '../components/NextCard';
 import { NotificationOffer } from '../components/NotificationOffer';
 import { NowCard } from '../components/NowCard';
-import { PaceBadge } from '../components/PaceBadge';
+import { RunControls } from '../components/RunControls';
+import { RunOverview } from '../components/RunOverview';
 import { RunSaveNotice } from '../components/RunSaveNotice';
-import { RunTimeline } from '../components/RunTimeline';
 import { SegmentDetailsButton } from '../components/SegmentDetailsButton';
-import { TransportControls } from '../components/TransportControls';
 import type { LiveScreenProps } from '../components/withActiveRun';
 import { useLiveLayout } from '../hooks/useLiveLayout';
 import { useScreenAwake } from '../hooks/useScreenAwake';
@@ -30,25 +25,11 @@ export function LiveTeachScreen({
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const insets = useSafeAreaInsets();
-  const layout = useLiveLayout();
-  const heading = useLessonDocument(run.lessonId, ({ lesson }) =>
-    joinDetails([lesson.title, lesson.className]),
-  );
-  const { state } = run;
+  const [noticesHeight, setNoticesHeight] = useState(0);
+  const layout = useLiveLayout(noticesHeight);
   useScreenAwake();
 
-  const overview = (
-    <Stack gap="md">
-      <Stack align="center">
-        <Text variant="overline" role="heading" color="textSecondary" numberOfLines={1}>
-          {heading}
-        </Text>
-        <ElapsedClock state={state} fontSize={layout.clockFontSize} />
-        <PaceBadge state={state} />
-      </Stack>
-      <RunTimeline state={state} segments={segments} height={layout.timelineHeight} />
-    </Stack>
-  );
+  const overview = <RunOverview run={run} segments={segments} layout={layout} />;
 
   return (
     <Screen>
@@ -62,24 +43,32 @@ export function LiveTeachScreen({
           onPress={() => navigation.navigate('Projection')}
         />
       </TopBar>
-      <Stack grow style={layout.hasSidePanel && styles.row}>
-        <ScrollView tabIndex={0} style={styles.cards} contentContainerStyle={styles.cardsContent}>
-          <NotificationOffer />
-          {!layout.hasSidePanel && overview}
-          <NowCard state={state} segment={currentSegment} layout={layout} />
-          <NextCard segment={nextSegment} />
-        </ScrollView>
-        <Stack
-          gap="xs"
-          style={[
-            layout.hasSidePanel ? styles.sidePanel : styles.footer,
-            { paddingBottom: Math.max(insets.bottom, spacing.xs) },
-          ]}
-        >
+      <Stack
+        grow
+        style={[
+          layout.hasSidePanel && styles.row,
+          { paddingBottom: Math.max(insets.bottom, spacing.xs) },
+        ]}
+      >
+        <Stack grow>
+          {/* Next is outside the scrolling area, so that no text size or notice can hide it. */}
+          <ScrollView tabIndex={0} style={styles.scrollArea} contentContainerStyle={styles.content}>
+            <View onLayout={({ nativeEvent }) => setNoticesHeight(nativeEvent.layout.height)}>
+              <RunSaveNotice />
+              <NotificationOffer />
+            </View>
+            <Stack gap={layout.hasCompactCards ? 'sm' : 'md'}>
+              {!layout.hasSidePanel && overview}
+              <NowCard state={run.state} segment={currentSegment} layout={layout} />
+            </Stack>
+          </ScrollView>
+          <View style={styles.next}>
+            <NextCard segment={nextSegment} isCompact={layout.hasCompactCards} />
+          </View>
+        </Stack>
+        <Stack style={layout.hasSidePanel ? styles.sidePanel : styles.footer}>
           {layout.hasSidePanel && <Stack grow>{overview}</Stack>}
-          <RunSaveNotice />
-          <TransportControls state={state} size={layout.pauseButtonSize} />
-          <EndLessonButton run={run} />
+          <RunControls run={run} layout={layout} />
         </Stack>
       </Stack>
     </Screen>
@@ -88,8 +77,9 @@ export function LiveTeachScreen({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
-  cards: { flex: 1 },
-  cardsContent: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingBottom: spacing.sm },
+  scrollArea: { flexGrow: 0 },
+  content: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.sm },
+  next: { paddingHorizontal: spacing.gutter, paddingTop: spacing.xs },
   footer: { paddingTop: spacing.sm, paddingHorizontal: spacing.gutter },
-  sidePanel: { width: 250, paddingRight: spacing.gutter },
+  sidePanel: { width: 280, paddingRight: spacing.gutter },
 });

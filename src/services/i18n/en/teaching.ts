@@ -52,6 +52,7 @@ export const teaching = {
   },
   end: {
     action: 'End lesson',
+    caption: 'End',
     title: 'End the lesson now?',
     message_zero: 'This is the last segment. The timings so far will be saved.',
     message_one: "There's still {{count}} segment to come. The timings so far will be saved.",
