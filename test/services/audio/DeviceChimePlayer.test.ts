@@ -1,24 +1,27 @@
 import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
 import { DeviceChimePlayer } from '@/services/audio/DeviceChimePlayer';
+import { setAppState } from '../../support/runActions';
 
 jest.mock('expo-audio', () => ({ createAudioPlayer: jest.fn(), setAudioModeAsync: jest.fn() }));
 
 /** Makes each new player report `status` after `play`, or nothing if it is null. */
 function mockNativePlayer(status: object | null) {
-  let listener;
+  const listeners = new Set<(status: object) => void>();
   const player = {
     volume: 1,
     currentTime: 0,
-    seekTo: jest.fn(),
+    seekTo: jest.fn(async (seconds) => void (player.currentTime = seconds)),
+    pause: jest.fn(),
     remove: jest.fn(),
-    addListener: (_event, newListener) => {
-      listener = newListener;
-      return { remove: jest.fn() };
+    addListener: (_event, listener) => {
+      listeners.add(listener);
+      return { remove: () => listeners.delete(listener) };
     },
-    play: () => {
+    emitStatus: (newStatus: object) => listeners.forEach((listener) => listener(newStatus)),
+    play: jest.fn(() => {
       player.currentTime = 2;
-      if (status) queueMicrotask(() => listener(status));
-    },
+      if (status) queueMicrotask(() => player.emitStatus(status));
+    }),
   };
   jest.mocked(createAudioPlayer).mockReturnValue(player);
   return player;
@@ -52,6 +55,47 @@ it('rewinds one player for a repeated sound', async () => {
 
   expect(createAudioPlayer).toHaveBeenCalledTimes(1);
   expect(player.seekTo.mock.calls).toEqual([[0]]);
+});
+
+it('starts a loaded sound synchronously', async () => {
+  const player = mockNativePlayer({ playing: true });
+  const chimePlayer = new DeviceChimePlayer();
+  await chimePlayer.load(['bell']);
+
+  void chimePlayer.play('bell', 1);
+
+  expect(player.play).toHaveBeenCalledTimes(1);
+});
+
+it('starts a sound that has finished synchronously', async () => {
+  const player = mockNativePlayer({ playing: true });
+  const chimePlayer = new DeviceChimePlayer();
+  await chimePlayer.play('bell', 1);
+  player.emitStatus({ didJustFinish: true });
+
+  void chimePlayer.play('bell', 1);
+
+  expect(player.play).toHaveBeenCalledTimes(2);
+});
+
+it('pauses a finished sound before rewinding it', async () => {
+  const player = mockNativePlayer({ playing: true });
+  await new DeviceChimePlayer().play('bell', 1);
+
+  player.emitStatus({ didJustFinish: true });
+
+  expect(player.pause.mock.invocationCallOrder[0]).toBeLessThan(
+    player.seekTo.mock.invocationCallOrder[0],
+  );
+});
+
+it('mutes a sound that the background interrupts', async () => {
+  const player = mockNativePlayer({ playing: true });
+  await new DeviceChimePlayer().play('bell', 1);
+
+  await setAppState('background');
+
+  expect(player.volume).toBe(0);
 });
 
 it('rejects if playback does not start', async () => {

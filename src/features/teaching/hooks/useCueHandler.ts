@@ -14,6 +14,11 @@ export function useCueHandler(titles: RunTitles): CueHandler {
   const { chimeOn, chimeSound, chimeVolume, warnChime } = useSettings();
   const isFlashing = useRunStore((store) => store.isFlashing);
 
+  useEffect(() => {
+    // `play` reports a sound that cannot be loaded.
+    if (chimeOn) chimePlayer.load([chimeSound, 'warning']).catch(() => undefined);
+  }, [chimePlayer, chimeOn, chimeSound]);
+
   // A failure during a flash does not restart it, which limits the flash rate.
   useEffect(() => {
     if (!isFlashing) return;
