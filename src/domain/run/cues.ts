@@ -18,6 +18,9 @@ export interface RunSnapshot {
   nowMs: number;
 }
 
+/** A later signal would be taken for a new boundary. */
+const MAX_CUE_DELAY_MS = 15 * MS_PER_SECOND;
+
 function getBoundaryCue(state: RunState): Cue | null {
   const atMs = getBoundaryAtMs(state);
   if (atMs === null) return null;
@@ -50,6 +53,14 @@ export function getDueCueType(previous: RunSnapshot, current: RunSnapshot): CueT
     ({ atMs }) => previous.nowMs < atMs && atMs <= current.nowMs,
   );
   return dueCues.at(-1)?.type ?? null;
+}
+
+/** Returns the last boundary since `previous`, if at `nowMs` it is recent enough to signal. */
+export function findRecentBoundaryCue(previous: RunSnapshot, nowMs: number): Cue | undefined {
+  const earliestMs = Math.max(previous.nowMs, nowMs - MAX_CUE_DELAY_MS);
+  return getBoundaryCues(previous.state)
+    .filter(({ atMs }) => earliestMs < atMs && atMs <= nowMs)
+    .at(-1);
 }
 
 /** Returns the time of the next whole elapsed second or cue, or null while the run is paused. */

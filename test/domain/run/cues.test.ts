@@ -1,4 +1,10 @@
-import { applyDueTransitions, getBoundaryCues, getDueCueType, getNextTickAtMs } from '@/domain/run';
+import {
+  applyDueTransitions,
+  findRecentBoundaryCue,
+  getBoundaryCues,
+  getDueCueType,
+  getNextTickAtMs,
+} from '@/domain/run';
 import { applySteps, createRun, MINUTE_MS } from '../../support/runStates';
 
 function getCueTypeBetween(state, fromMinutes: number, toMinutes: number) {
@@ -72,5 +78,24 @@ describe('getNextTickAtMs', () => {
     const state = applySteps(createRun(), [1, 'pause']);
 
     expect(getNextTickAtMs({ state, nowMs: MINUTE_MS })).toBeNull();
+  });
+});
+
+describe('findRecentBoundaryCue', () => {
+  it.each([
+    [-1, undefined],
+    [0, 2],
+    [14_999, 2],
+    [15_000, undefined],
+  ])('at %d ms after the second boundary finds segmentIndex %s', (delayMs, expectedIndex) => {
+    const cue = findRecentBoundaryCue({ state: createRun(), nowMs: 0 }, 15 * MINUTE_MS + delayMs);
+
+    expect(cue?.segmentIndex).toBe(expectedIndex);
+  });
+
+  it('ignores an overrun that the previous snapshot had already reached', () => {
+    const previous = { state: createRun([5]), nowMs: 5 * MINUTE_MS };
+
+    expect(findRecentBoundaryCue(previous, previous.nowMs + 1000)).toBeUndefined();
   });
 });

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { notificationAsync } from 'expo-haptics';
 import { AccessibilityInfo } from 'react-native';
 import type { Settings } from '@/domain/settings';
+import type { NotificationPermission } from '@/services/notifications/NotificationScheduler';
 import { createSegments } from '../../support/factories';
 import {
   advanceTimeTo,
@@ -12,6 +13,7 @@ import {
   setAppState,
   skipTime,
 } from '../../support/runActions';
+import { TestApp } from '../../support/TestApp';
 import { advanceTime, pressButton } from '../../support/userActions';
 
 jest.mock('expo-haptics', () => ({
@@ -85,16 +87,43 @@ it('chimes once for several overdue transitions', async () => {
   expect(getPlayedSounds(app)).toEqual(['bell']);
 });
 
-it('does not chime for a transition that happened in the background', async () => {
-  const { app } = await launchRun([1, 5]);
-  await setAppState('background');
-  await advanceTime(MINUTE_MS + 500);
+it('loads the chosen sound and the warning when the run starts', async () => {
+  const { app } = await launchRun([5], { chimeSound: 'bowl' });
 
-  await setAppState('active');
-  await advanceTime(2000);
+  expect(app.chimePlayer.load).toHaveBeenCalledWith(['bowl', 'warning']);
+});
 
-  expect(screen.getByText('Now · 2 of 2')).toBeOnTheScreen();
-  expect(getPlayedSounds(app)).toEqual([]);
+describe('on returning after a transition in the background', () => {
+  async function returnAfterTransition(permission: NotificationPermission, delayMs: number) {
+    const app = new TestApp();
+    app.notificationScheduler.permission = permission;
+    await launchAppOnRun({ segments: createSegments(1, 5) }, app);
+    await setAppState('background');
+    await advanceTime(MINUTE_MS + delayMs);
+    app.notificationScheduler.permission = 'granted';
+    await setAppState('active');
+    await advanceTime(2000);
+    return app;
+  }
+
+  it('does not chime if a notification has marked it', async () => {
+    const app = await returnAfterTransition('granted', 500);
+
+    expect(screen.getByText('Now · 2 of 2')).toBeOnTheScreen();
+    expect(getPlayedSounds(app)).toEqual([]);
+  });
+
+  it("chimes once if it had no notification, as under Android's permission prompt", async () => {
+    const app = await returnAfterTransition('undetermined', 500);
+
+    expect(getPlayedSounds(app)).toEqual(['bell']);
+  });
+
+  it('does not chime a minute late', async () => {
+    const app = await returnAfterTransition('denied', MINUTE_MS);
+
+    expect(getPlayedSounds(app)).toEqual([]);
+  });
 });
 
 it('signals a transition by haptic and announcement when chimes are off', async () => {

@@ -49,6 +49,17 @@ it('resumes a paused run from the time of its pause', async () => {
   expect(getElapsedText()).toBe('00:12');
 });
 
+it('keeps the time in its question running', async () => {
+  const { app } = await launchAppOnRun();
+  await relaunchAfter(app, 5 * MINUTE_MS - 2000);
+
+  await advanceTime(3000);
+
+  expect(
+    screen.getByText('“Particles and diffusion” is at 05:01, in “Segment 2”.'),
+  ).toBeOnTheScreen();
+});
+
 it('stores the timings on End lesson', async () => {
   const { app, lessonId } = await launchAppOnRun();
   await relaunchAfter(app, 7 * MINUTE_MS);

@@ -12,8 +12,8 @@ function ActiveRunEffects({ run }: { run: LessonRun }): null {
   const titles = useRunTitles(run.lessonId);
   // This subscribes first, so that it stores the transitions that the timer applies as it starts.
   useRunPersistence();
-  useRunTimer(useCueHandler(titles));
-  useRunNotifications(run.state, titles);
+  const hasNotifications = useRunNotifications(run.state, titles);
+  useRunTimer(useCueHandler(titles), hasNotifications);
   return null;
 }
 

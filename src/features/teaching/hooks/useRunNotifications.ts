@@ -39,8 +39,8 @@ function replaceNotifications(
   scheduler.replaceAll(notifications).catch(() => undefined);
 }
 
-/** Keeps one notification scheduled for each boundary that `state` will reach. */
-export function useRunNotifications(state: RunState, titles: RunTitles): void {
+/** Keeps a notification scheduled for each boundary of `state`. Returns false if they are off. */
+export function useRunNotifications(state: RunState, titles: RunTitles): boolean {
   const { notificationScheduler } = useServices();
   const { notificationsOn, chimeOn, chimeSound } = useSettings();
   const { permission } = useNotificationPermission();
@@ -51,6 +51,8 @@ export function useRunNotifications(state: RunState, titles: RunTitles): void {
     const notifications = isEnabled ? createNotifications(state, titles, sound) : [];
     replaceNotifications(notificationScheduler, notifications);
   }, [notificationScheduler, isEnabled, state, titles, sound]);
+
+  return isEnabled;
 }
 
 /** Removes every notification when no run is unfinished, including at launch. */

@@ -1,5 +1,11 @@
-import { useEffect, useEffectEvent } from 'react';
-import { type CueType, getDueCueType, getNextTickAtMs, type RunSnapshot } from '@/domain/run';
+import { useEffect, useEffectEvent, useRef } from 'react';
+import {
+  type CueType,
+  findRecentBoundaryCue,
+  getDueCueType,
+  getNextTickAtMs,
+  type RunSnapshot,
+} from '@/domain/run';
 import { advanceRunClock, type RunStore, useRunStore } from '@/state/runStore';
 import { useIsInBackground } from './useIsInBackground';
 
@@ -7,6 +13,13 @@ export type CueHandler = (type: CueType, segmentIndex: number) => void;
 
 function toSnapshot({ activeRun, nowMs }: RunStore): RunSnapshot | null {
   return activeRun && { state: activeRun.state, nowMs };
+}
+
+/** Signals a boundary that has just passed while the timer was stopped. */
+function signalRecentBoundary(onCue: CueHandler): void {
+  const snapshot = toSnapshot(useRunStore.getState());
+  const cue = snapshot && findRecentBoundaryCue(snapshot, Date.now());
+  if (cue) onCue(cue.type, cue.segmentIndex);
 }
 
 /** Starts the run's only timer, and returns a function that stops it. */
@@ -20,7 +33,7 @@ function startRunTimer(onCue: CueHandler): () => void {
     if (tickAtMs !== null) timeoutId = setTimeout(advanceRunClock, tickAtMs - Date.now());
   }
 
-  // Cues that became due while the timer was stopped have had their notifications.
+  // This precedes the subscription, so that it signals no cue from the background.
   advanceRunClock();
   scheduleTick();
 
@@ -40,12 +53,20 @@ function startRunTimer(onCue: CueHandler): () => void {
 }
 
 /** Advances the run store at each second and each cue while the app is in the foreground. */
-export function useRunTimer(onCue: CueHandler): void {
+export function useRunTimer(onCue: CueHandler, hasNotifications: boolean): void {
   const isInBackground = useIsInBackground();
   const handleCue = useEffectEvent(onCue);
+  const getHasNotifications = useEffectEvent(() => hasNotifications);
+  // Read on entering the background: Android is in the background during the permission prompt.
+  const hadNotificationsRef = useRef(true);
 
   useEffect(() => {
-    if (isInBackground) return;
-    return startRunTimer((type, segmentIndex) => handleCue(type, segmentIndex));
+    if (isInBackground) {
+      hadNotificationsRef.current = getHasNotifications();
+      return;
+    }
+    const signalCue: CueHandler = (type, segmentIndex) => handleCue(type, segmentIndex);
+    if (!hadNotificationsRef.current) signalRecentBoundary(signalCue);
+    return startRunTimer(signalCue);
   }, [isInBackground]);
 }
