@@ -16,10 +16,18 @@ export interface RunStore {
   hasSaveFailed: boolean;
   /** A chime has just failed to play, so the current card flashes. */
   isFlashing: boolean;
+  /** The run's final write is pending, so its clock is stopped and it takes no command. */
+  isClosing: boolean;
 }
 
 function createRunStoreState(activeRun: LessonRun | null): RunStore {
-  return { activeRun, nowMs: Date.now(), hasSaveFailed: false, isFlashing: false };
+  return {
+    activeRun,
+    nowMs: Date.now(),
+    hasSaveFailed: false,
+    isFlashing: false,
+    isClosing: false,
+  };
 }
 
 export const useRunStore = create<RunStore>(() => createRunStoreState(null));
@@ -28,10 +36,21 @@ export function setActiveRun(activeRun: LessonRun | null): void {
   useRunStore.setState(createRunStoreState(activeRun));
 }
 
+/** Clears the active run once `write` has ended or deleted it. If that rejects, the run continues. */
+export async function closeActiveRun(write: () => Promise<void>): Promise<void> {
+  useRunStore.setState({ isClosing: true });
+  try {
+    await write();
+    setActiveRun(null);
+  } finally {
+    useRunStore.setState({ isClosing: false });
+  }
+}
+
 /** `activeRun` keeps its identity unless `getNextState` returns a different state. */
 function updateActiveRun(getNextState: (state: RunState, nowMs: number) => RunState): void {
-  const { activeRun } = useRunStore.getState();
-  if (!activeRun) return;
+  const { activeRun, isClosing } = useRunStore.getState();
+  if (!activeRun || isClosing) return;
   const nowMs = Date.now();
   const state = getNextState(activeRun.state, nowMs);
   useRunStore.setState({
@@ -45,7 +64,7 @@ export function advanceRunClock(): void {
   updateActiveRun(applyDueTransitions);
 }
 
-/** Applies `command` at once. Ending a run is not done here, because it waits for its write. */
+/** Applies `command` at once. Ending a run waits for its write: see `closeActiveRun`. */
 export function dispatchRunCommand(command: RunCommand): void {
   updateActiveRun((state, nowMs) => applyRunCommand(state, command, nowMs));
 }

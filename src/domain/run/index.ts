@@ -5,6 +5,7 @@ export * from './cues';
 export * from './forgottenRun';
 export * from './getRunPace';
 export * from './getRunProgress';
+export * from './isRunDiscardable';
 export * from './quickNote';
 export * from './runRecords';
 export { createRunState, getLaterSegments, isOnLastSegment, type RunState } from './runState';

@@ -8,9 +8,11 @@ import {
   getElapsedText,
   launchAppOnRun,
   MINUTE_MS,
+  readActualMinutes,
   setAppState,
+  skipTime,
 } from '../../support/runActions';
-import { TestApp } from '../../support/TestApp';
+import { launchAppOnLesson, TestApp } from '../../support/TestApp';
 import { advanceTime, fillField, pressButton } from '../../support/userActions';
 
 jest.mock('expo-keep-awake');
@@ -26,6 +28,16 @@ async function saveQuickNote(text: string) {
 
 async function readStoredSegmentIndex(app: TestApp) {
   return (await app.database.runQuery(findActiveRun)).state.segmentIndex;
+}
+
+/** Holds the database's mutex, and returns a function that releases it. */
+function suspendDatabase(app: TestApp) {
+  let release;
+  void app.database.runQuery(() => new Promise((resolve) => (release = resolve)));
+  return () => {
+    release();
+    return advanceTime(0);
+  };
 }
 
 it('keeps the screen awake', async () => {
@@ -205,6 +217,30 @@ describe('End lesson', () => {
     expect(screen.getByLabelText('Actual minutes for Segment 2: Not reached')).toBeOnTheScreen();
   });
 
+  it('ignores a command while its write is pending', async () => {
+    const { app } = await launchAppOnRun({ segments: createSegments(5, 5) });
+    await pressButton('Next segment');
+    app.chimePlayer.play.mockClear();
+    const resumeDatabase = suspendDatabase(app);
+    await pressButton('End lesson');
+
+    await pressButton('Previous');
+
+    expect(screen.getByText('Now · 2 of 2')).toBeOnTheScreen();
+    expect(app.chimePlayer.play).not.toHaveBeenCalled();
+    await resumeDatabase();
+  });
+
+  it('keeps the clock running after its write fails', async () => {
+    const { app } = await launchAppOnRun({ segments: createSegments(5) });
+    app.connection.failWrites();
+    await pressButton('End lesson');
+
+    await advanceTime(3000);
+
+    expect(getElapsedText()).toBe('00:03');
+  });
+
   it('keeps the run if the write fails', async () => {
     const { app } = await launchAppOnRun({ segments: createSegments(5) });
     app.connection.failWrites();
@@ -213,5 +249,43 @@ describe('End lesson', () => {
 
     expect(screen.getByRole('alert')).toHaveTextContent(/^Couldn't end the lesson/);
     expect(screen.getByRole('button', { name: 'Pause' })).toBeOnTheScreen();
+  });
+});
+
+describe('Discard timings', () => {
+  async function discardTimings() {
+    await pressButton('End lesson');
+    await pressButton('Discard timings');
+  }
+
+  it('leaves a lesson that was started by mistake as a draft', async () => {
+    const { app, lessonId } = await launchAppOnRun();
+
+    await discardTimings();
+
+    expect(await screen.findByRole('button', { name: 'Start lesson' })).toBeOnTheScreen();
+    expect((await readLesson(app.database, lessonId)).lesson.status).toBe('draft');
+    expect(await app.database.runQuery(findActiveRun)).toBeNull();
+  });
+
+  it('keeps the previous timings of a lesson that was being taught again', async () => {
+    const { app, lessonId } = await launchAppOnLesson({ actualMinutes: [6, 9] });
+    await pressButton('Teach again');
+    await pressButton('Teach again');
+
+    await discardTimings();
+
+    expect(await readActualMinutes(app, lessonId)).toEqual([6, 9]);
+  });
+
+  it('is not offered after five minutes', async () => {
+    await launchAppOnRun();
+    skipTime(5 * MINUTE_MS);
+    await advanceTime(1000);
+
+    await pressButton('End lesson');
+
+    expect(screen.getByText('End the lesson now?')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Discard timings' })).toBeNull();
   });
 });

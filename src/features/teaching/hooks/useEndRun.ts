@@ -1,7 +1,7 @@
 import { applyRunCommand, endRunAtPlannedEnd, type LessonRun } from '@/domain/run';
-import { saveRun } from '@/services/database/mutations/runMutations';
+import { deleteUnfinishedRun, saveRun } from '@/services/database/mutations/runMutations';
 import { useOpenLesson } from '@/state/navigation';
-import { setActiveRun } from '@/state/runStore';
+import { closeActiveRun } from '@/state/runStore';
 import { useLessonMutation } from '@/state/useLessonMutation';
 import { useOneTimeAction } from '@/state/useOneTimeAction';
 
@@ -19,23 +19,30 @@ export function getEndedRun(run: LessonRun, endPoint: EndPoint): LessonRun {
 export interface EndRunAction {
   /** Stores the ended run, then opens Reflect. If the write fails, the run continues. */
   endRun: (endPoint: EndPoint) => void;
+  /** Deletes the run, which leaves the lesson as it was before Start. */
+  discardRun: () => void;
   hasFailed: boolean;
 }
 
 export function useEndRun(run: LessonRun): EndRunAction {
   const openLesson = useOpenLesson();
   const { mutateAsync: saveEndedRun } = useLessonMutation(saveRun);
+  const { mutateAsync: deleteRun } = useLessonMutation(deleteUnfinishedRun);
   const action = useOneTimeAction();
 
   function endRun(endPoint: EndPoint): void {
     action.run(
-      () => saveEndedRun(getEndedRun(run, endPoint)),
-      () => {
-        setActiveRun(null);
-        openLesson(run.lessonId, 'reflect');
-      },
+      () => closeActiveRun(() => saveEndedRun(getEndedRun(run, endPoint))),
+      () => openLesson(run.lessonId, 'reflect'),
     );
   }
 
-  return { endRun, hasFailed: action.hasFailed };
+  function discardRun(): void {
+    action.run(
+      () => closeActiveRun(() => deleteRun(run)),
+      () => openLesson(run.lessonId, 'teach'),
+    );
+  }
+
+  return { endRun, discardRun, hasFailed: action.hasFailed };
 }

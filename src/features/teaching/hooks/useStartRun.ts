@@ -1,7 +1,7 @@
 import { isRunForgotten, type LessonRun } from '@/domain/run';
 import { saveRun, startRun } from '@/services/database/mutations/runMutations';
 import { useAppNavigation } from '@/state/navigation';
-import { setActiveRun, useRunStore } from '@/state/runStore';
+import { closeActiveRun, setActiveRun, useRunStore } from '@/state/runStore';
 import { useLessonMutation } from '@/state/useLessonMutation';
 import { useOneTimeAction } from '@/state/useOneTimeAction';
 import { getEndedRun } from './useEndRun';
@@ -22,8 +22,7 @@ export function useStartRun(lessonId: string): StartRunAction {
     const { activeRun } = useRunStore.getState();
     if (activeRun) {
       const endPoint = isRunForgotten(activeRun.state, Date.now()) ? 'plannedEnd' : 'now';
-      await saveEndedRun(getEndedRun(activeRun, endPoint));
-      setActiveRun(null);
+      await closeActiveRun(() => saveEndedRun(getEndedRun(activeRun, endPoint)));
     }
     return createRun({ lessonId, nowMs: Date.now() });
   }

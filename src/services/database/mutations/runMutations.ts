@@ -56,6 +56,16 @@ export function saveRun(database: Database, lessonRun: LessonRun): Promise<void>
   });
 }
 
+/** Deletes the lesson's unfinished run and its timings. A previous, ended run is kept. */
+export function deleteUnfinishedRun(
+  database: Database,
+  { lessonId }: { lessonId: string },
+): Promise<void> {
+  return runLessonTransaction(database, lessonId, async (sql) => {
+    await sql.runAsync("DELETE FROM teachRuns WHERE lessonId = ? AND state <> 'ended'", [lessonId]);
+  });
+}
+
 /** Stores an ended run with no timings. Rejects if the lesson has an ended or an unfinished run. */
 export function markAsTaught(
   database: Database,

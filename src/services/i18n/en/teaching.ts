@@ -57,6 +57,8 @@ export const teaching = {
     message_zero: 'This is the last segment. The timings so far will be saved.',
     message_one: "There's still {{count}} segment to come. The timings so far will be saved.",
     message_other: 'There are still {{count}} segments to come. The timings so far will be saved.',
+    discardHint: 'Started by mistake? Discard them, and the lesson stays as it was.',
+    discard: 'Discard timings',
     cancel: 'Keep teaching',
     failed: "Couldn't end the lesson. Nothing is lost, so you can try again.",
   },

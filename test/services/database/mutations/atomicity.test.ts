@@ -19,6 +19,7 @@ import {
 import { saveRating } from '@/services/database/mutations/ratingMutations';
 import {
   correctActualMinutes,
+  deleteUnfinishedRun,
   markAsTaught,
   saveRun,
   startRun,
@@ -96,6 +97,7 @@ const MUTATIONS = [
   [startRun, ({ ids }) => ({ ...ids, nowMs: 0 })],
   [saveRun, (fixture) => prepareRunCommand(fixture, { type: 'next' })],
   [saveRun, (fixture) => prepareRunCommand(fixture, { type: 'end' })],
+  [deleteUnfinishedRun, ({ database, ids }) => startRun(database, { ...ids, nowMs: 0 })],
   [markAsTaught, ({ draftId }) => ({ lessonId: draftId, nowMs: 0 })],
   [correctActualMinutes, ({ ids }) => ({ ...ids, actualMinutes: 9 })],
   [saveRating, ({ ids }) => ({ ...ids, changes: { rating: null } })],
