@@ -47,6 +47,9 @@ test('Live teach', async ({ page }) => {
   await startNextLesson(page);
   await captureScreen(page, 'teaching/live-alert-offer', OTHER_VIEWPORTS);
   await getButton(page, 'No thanks').click();
+  await getButton(page, 'End lesson').click();
+  await captureScreen(page, 'teaching/end-dialog-discard', OTHER_VIEWPORTS);
+  await getButton(page, 'Keep teaching').click();
   await page.clock.fastForward('22:00');
   await captureScreen(page, 'teaching/live', [...OTHER_VIEWPORTS, SHORT_PHONE, PHONE_LANDSCAPE]);
   await getButton(page, 'Pause').click();

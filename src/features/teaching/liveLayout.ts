@@ -9,6 +9,7 @@ interface ContentLayout {
   timelineHeight: number;
   ringSize: number;
   titleFontSize: number;
+  activityFontSize: number;
   hasIntentChip: boolean;
   hasCompactCards: boolean;
 }
@@ -34,6 +35,7 @@ const REGULAR_CONTENT: ContentLayout = {
   timelineHeight: 44,
   ringSize: 110,
   titleFontSize: 24,
+  activityFontSize: typography.body.fontSize,
   hasIntentChip: true,
   hasCompactCards: false,
 };
@@ -44,6 +46,7 @@ const TALL_CONTENT: ContentLayout = {
   timelineHeight: 64,
   ringSize: 200,
   titleFontSize: 36,
+  activityFontSize: 24,
 };
 const SHORT_CONTENT: ContentLayout = {
   ...REGULAR_CONTENT,
@@ -80,10 +83,13 @@ const COMPACT_CONTROLS: ControlsLayout = {
   isEndButtonInline: true,
 };
 
+export const ACTIVITY_LINE_HEIGHT_RATIO = typography.body.lineHeight / typography.body.fontSize;
+/** Limits the system's text size for labels and titles, so that Now and Next stay in view. */
+export const MAX_LABEL_FONT_SCALE = 1.4;
+
 const MIN_REGULAR_CONTROLS_HEIGHT = 740;
 const MAX_SIDEWAYS_HEIGHT = 500;
 const SIDEWAYS_TOP_BAR_HEIGHT = 68;
-const ACTIVITY_LINE_HEIGHT = typography.body.lineHeight;
 
 interface AvailableSpace {
   width: number;
@@ -106,8 +112,9 @@ export function getLiveLayout(space: AvailableSpace): LiveLayout {
   const reservedHeight = hasSidePanel ? SIDEWAYS_TOP_BAR_HEIGHT : controls.controlsHeight;
   const contentHeight = (height - reservedHeight - noticesHeight) / fontScale;
 
-  function countActivityLines({ fixedHeight }: ContentLayout): number {
-    return Math.floor((contentHeight - fixedHeight) / ACTIVITY_LINE_HEIGHT);
+  function countActivityLines({ fixedHeight, activityFontSize }: ContentLayout): number {
+    const lineHeight = activityFontSize * ACTIVITY_LINE_HEIGHT_RATIO;
+    return Math.floor((contentHeight - fixedHeight) / lineHeight);
   }
 
   const fittingContent = [TALL_CONTENT, REGULAR_CONTENT, SHORT_CONTENT].find(

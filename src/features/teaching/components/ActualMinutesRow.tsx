@@ -38,12 +38,10 @@ export function ActualMinutesRow({
   }
 
   const content = (
-    <Row gap="md" style={styles.row}>
+    <Row accessible={!isEditable} gap="md" style={styles.row}>
       <IntentTile intent={segment.intent} size={36} />
       <Stack grow>
-        <Text weight="heavy" numberOfLines={2}>
-          {segment.title}
-        </Text>
+        <Text weight="heavy">{segment.title}</Text>
         <Text variant="caption" color="textSecondary">
           {plannedText}
         </Text>

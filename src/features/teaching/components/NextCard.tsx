@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Card, Row, spacing, Stack, Text } from '@/design-system';
 import type { Segment } from '@/domain/lesson';
 import { formatMinutes } from '@/services/i18n/formatters';
+import { MAX_LABEL_FONT_SCALE } from '../liveLayout';
 import { NextTile } from './NextTile';
 
 interface NextCardProps {
@@ -11,8 +12,7 @@ interface NextCardProps {
   isCompact: boolean;
 }
 
-/** The card does not scroll, so larger text would take the height that the Now card needs. */
-const TEXT_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: 1.4 };
+const TEXT_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: MAX_LABEL_FONT_SCALE };
 
 export function NextCard({ segment, isCompact }: NextCardProps): ReactElement {
   const { t } = useTranslation();

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { Button, Card, IconButton, Row, spacing, Stack, Text } from '@/design-system';
 import { useNotificationPermission } from '@/state/useNotificationPermission';
 import { useSettings, useSettingsMutation } from '@/state/useSettings';
+import { MAX_LABEL_FONT_SCALE } from '../liveLayout';
 
 /** Offers locked-phone alerts until the teacher answers once. It blocks nothing. */
 export function NotificationOffer(): ReactElement | null {
@@ -24,7 +25,7 @@ export function NotificationOffer(): ReactElement | null {
     <Card background="primaryContainer" style={styles.card}>
       <Row gap="xs">
         <Stack grow>
-          <Text variant="caption" weight="bold" maxFontSizeMultiplier={1.4}>
+          <Text variant="caption" weight="bold" maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}>
             {t('teaching.notifications.offer')}
           </Text>
         </Stack>

@@ -9,7 +9,7 @@ import type { RunState } from '@/domain/run';
 import { joinDetails } from '@/services/i18n/formatters';
 import { useAppNavigation } from '@/state/navigation';
 import { dispatchRunCommand } from '@/state/runStore';
-import type { LiveLayout } from '../liveLayout';
+import { ACTIVITY_LINE_HEIGHT_RATIO, type LiveLayout, MAX_LABEL_FONT_SCALE } from '../liveLayout';
 import { formatPosition } from '../runText';
 import { ChimeFlash } from './ChimeFlash';
 import { LINE_HEIGHT_RATIO } from './ScaledText';
@@ -46,13 +46,18 @@ export function NowCard({ state, segment, layout }: NowCardProps): ReactElement 
       <SegmentTransition segmentId={segmentId} style={{ gap: spacing[gap] }}>
         <Row gap="md">
           <Stack grow gap="xs" align="flex-start">
-            <Text variant="overline" color="textSecondary">
+            <Text
+              variant="overline"
+              color="textSecondary"
+              maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+            >
               {joinDetails([t('teaching.now'), formatPosition(state)])}
             </Text>
             <Text
               variant="heading"
               role="heading"
               numberOfLines={3}
+              maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
               style={[styles.title, { fontSize, lineHeight: fontSize * LINE_HEIGHT_RATIO }]}
             >
               {title}
@@ -61,7 +66,17 @@ export function NowCard({ state, segment, layout }: NowCardProps): ReactElement 
           </Stack>
           <SegmentCountdown state={state} intent={intent} size={layout.ringSize} />
         </Row>
-        {activity !== '' && <Text numberOfLines={layout.activityLineCount}>{activity}</Text>}
+        {activity !== '' && (
+          <Text
+            numberOfLines={layout.activityLineCount}
+            style={{
+              fontSize: layout.activityFontSize,
+              lineHeight: layout.activityFontSize * ACTIVITY_LINE_HEIGHT_RATIO,
+            }}
+          >
+            {activity}
+          </Text>
+        )}
       </SegmentTransition>
       <Row gap="sm" wrap>
         {EXTENSION_MINUTES.map((minutes) => (

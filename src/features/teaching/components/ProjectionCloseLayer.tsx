@@ -43,7 +43,7 @@ export function ProjectionCloseLayer({ children }: ProjectionCloseLayerProps): R
           label={t('common.close')}
           icon={X}
           onPress={() => navigation.goBack()}
-          style={[styles.close, { top: insets.top + spacing.lg, right: insets.right + spacing.lg }]}
+          style={[styles.close, { top: insets.top + spacing.md }]}
         />
       )}
     </View>
@@ -53,5 +53,5 @@ export function ProjectionCloseLayer({ children }: ProjectionCloseLayerProps): R
 const styles = StyleSheet.create({
   screen: { flex: 1 },
   content: { flex: 1, pointerEvents: 'none' },
-  close: { position: 'absolute' },
+  close: { position: 'absolute', alignSelf: 'center' },
 });

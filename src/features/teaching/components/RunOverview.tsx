@@ -4,7 +4,7 @@ import type { Segment } from '@/domain/lesson';
 import type { LessonRun } from '@/domain/run';
 import { joinDetails } from '@/services/i18n/formatters';
 import { useLessonDocument } from '@/state/useLessonDocument';
-import type { LiveLayout } from '../liveLayout';
+import { type LiveLayout, MAX_LABEL_FONT_SCALE } from '../liveLayout';
 import { ElapsedClock } from './ElapsedClock';
 import { PaceBadge } from './PaceBadge';
 import { RunTimeline } from './RunTimeline';
@@ -22,7 +22,13 @@ export function RunOverview({ run, segments, layout }: RunOverviewProps): ReactE
     joinDetails([lesson.title, lesson.className]),
   );
   const heading = (
-    <Text variant="overline" role="heading" color="textSecondary" numberOfLines={1}>
+    <Text
+      variant="overline"
+      role="heading"
+      color="textSecondary"
+      numberOfLines={1}
+      maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+    >
       {headingText}
     </Text>
   );

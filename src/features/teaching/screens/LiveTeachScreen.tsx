@@ -81,5 +81,5 @@ const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.sm },
   next: { paddingHorizontal: spacing.gutter, paddingTop: spacing.xs },
   footer: { paddingTop: spacing.sm, paddingHorizontal: spacing.gutter },
-  sidePanel: { width: 280, paddingRight: spacing.gutter },
+  sidePanel: { width: 292, paddingRight: spacing.gutter },
 });
