@@ -3,17 +3,10 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon, Row, Text } from '../primitives';
 import { useTheme } from '../theme';
-import { type ColorRole, radii, spacing } from '../tokens';
+import { radii, spacing } from '../tokens';
+import { type Tone, TONES } from './tones';
 
-const TONES = {
-  neutral: { background: 'surfaceMuted', foreground: 'textPrimary' },
-  primary: { background: 'primaryContainer', foreground: 'primary' },
-  success: { background: 'successContainer', foreground: 'successText' },
-  warning: { background: 'warningContainer', foreground: 'warningText' },
-  danger: { background: 'dangerContainer', foreground: 'dangerText' },
-} satisfies Record<string, { background: ColorRole; foreground: ColorRole }>;
-
-export type BadgeTone = keyof typeof TONES;
+export type BadgeTone = Tone;
 
 interface BadgeProps {
   label: string;

@@ -4,9 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, Stack, Text } from '../primitives';
 import { useTheme } from '../theme';
 import { radii, spacing } from '../tokens';
+import { type Tone, TONES } from './tones';
 
 interface EmptyStateProps {
   icon?: LucideIcon;
+  /** The colours of `icon`. */
+  tone?: Tone;
   /** A drawing, in place of `icon`. */
   illustration?: ReactNode;
   title: string;
@@ -18,18 +21,20 @@ interface EmptyStateProps {
 /** An empty, no-results or error state. It centres itself in the space that its parent leaves. */
 export function EmptyState({
   icon,
+  tone = 'primary',
   illustration,
   title,
   message,
   children,
 }: EmptyStateProps): ReactElement {
   const { colors } = useTheme();
+  const { background, foreground } = TONES[tone];
   return (
     <Stack gap="gutter" align="center" justify="center" style={styles.container}>
       {illustration}
       {icon && (
-        <View style={[styles.iconCircle, { backgroundColor: colors.primaryContainer }]}>
-          <Icon icon={icon} size={30} color="primary" />
+        <View style={[styles.iconCircle, { backgroundColor: colors[background] }]}>
+          <Icon icon={icon} size={30} color={foreground} />
         </View>
       )}
       <Stack gap="sm" style={styles.column}>

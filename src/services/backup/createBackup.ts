@@ -5,10 +5,11 @@ import {
   serializeBackupLessons,
   toBackupLesson,
 } from '@/domain/backup';
+import { throwIfAborted } from '../abort';
 import type { Database } from '../database/Database';
 import { listLessonIds, listLessonRecords } from '../database/queries/listLessonRecords';
 import type { BackupFileStore, OutputFile } from '../files/BackupFileStore';
-import { type TaskOptions, throwIfAborted } from './TaskOptions';
+import type { TaskOptions } from './TaskOptions';
 
 const LESSONS_PER_BATCH = 25;
 

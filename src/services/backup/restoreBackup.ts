@@ -5,10 +5,11 @@ import {
   fromBackupLesson,
   MAX_BACKUP_BYTES,
 } from '@/domain/backup';
+import { throwIfAborted } from '../abort';
 import type { Database } from '../database/Database';
 import { insertMissingLessons } from '../database/mutations/insertMissingLessons';
 import type { InputFile } from '../files/BackupFileStore';
-import { type TaskOptions, throwIfAborted } from './TaskOptions';
+import type { TaskOptions } from './TaskOptions';
 
 const BYTES_PER_CHUNK = 128 * 1024;
 

@@ -1,3 +1,4 @@
+import { AbortError } from '@/services/abort';
 import { createBackup } from '@/services/backup/createBackup';
 import { deleteLesson } from '@/services/database/mutations/lessonMutations';
 import { FakeBackupFileStore } from '../../fakes/FakeBackupFileStore';
@@ -59,7 +60,7 @@ it('stops at the next batch when it is cancelled', async () => {
     onProgress,
   });
 
-  await expect(backupPromise).rejects.toThrow('cancelled');
+  await expect(backupPromise).rejects.toThrow(AbortError);
   expect(onProgress).toHaveBeenCalledTimes(1);
 });
 

@@ -1,4 +1,5 @@
 import { MAX_BACKUP_BYTES } from '@/domain/backup';
+import { AbortError } from '@/services/abort';
 import { restoreBackup, VALIDATION_FRACTION } from '@/services/backup/restoreBackup';
 import { deleteLesson, updateLesson } from '@/services/database/mutations/lessonMutations';
 import { startRun } from '@/services/database/mutations/runMutations';
@@ -130,7 +131,7 @@ it('adds nothing when it is cancelled after its first inserts', async () => {
     onProgress: (fraction) => fraction > VALIDATION_FRACTION && controller.abort(),
   });
 
-  await expect(restorePromise).rejects.toThrow('cancelled');
+  await expect(restorePromise).rejects.toThrow(AbortError);
   expect(connection.dumpTables()).toEqual(expectedTables);
 });
 

@@ -7,7 +7,7 @@ import { listSegments } from '../repositories/segmentRepository';
 import { listTimings } from '../repositories/timingRepository';
 import type { SqlExecutor } from '../SqlConnection';
 
-export async function findLessonDocument(
+async function findLessonDocument(
   sql: SqlExecutor,
   lessonId: string,
 ): Promise<LessonDocument | null> {

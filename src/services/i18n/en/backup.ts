@@ -39,7 +39,7 @@ export const backup = {
     validating: 'Checking the backup',
     adding: 'Adding your lessons',
     doneTitle: 'Backup restored',
-    doneMessage: 'Everything that was added is now in your Lessons tab.',
+    doneMessage: 'The added lessons are in your Lessons tab.',
     nothingAddedTitle: 'Nothing to add',
     nothingAddedMessage: 'This backup has no lessons that this device is missing.',
     added_one: 'Lesson added',
