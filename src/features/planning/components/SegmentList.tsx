@@ -1,7 +1,10 @@
-import { type ReactElement, type Ref, useCallback, useMemo } from 'react';
+import { type ReactElement, type Ref, useCallback, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import DraggableFlatList, { type RenderItemParams } from 'react-native-draggable-flatlist';
+import DraggableFlatList, {
+  type DragEndParams,
+  type RenderItemParams,
+} from 'react-native-draggable-flatlist';
 import type { FlatList } from 'react-native-gesture-handler';
 import type { SharedValue } from 'react-native-reanimated';
 import { ErrorNotice, spacing, triggerHaptic } from '@/design-system';
@@ -26,6 +29,15 @@ interface SegmentListProps {
   onInteraction: () => void;
 }
 
+/** The part of draggable-flatlist's state that it resets only when the order changes. */
+interface DragState {
+  activeIndexAnim: SharedValue<number>;
+  touchTranslate: SharedValue<number>;
+}
+
+/** More than the height of the section control, which would otherwise cover a dragged row. */
+const AUTOSCROLL_THRESHOLD = 64;
+
 /** The list's pan gesture waits for this movement, which leaves the back swipe to the navigator. */
 const ACTIVATION_DISTANCE = 12;
 
@@ -47,6 +59,20 @@ export function SegmentList({
   const { segments, move, retryMove } = useSegmentOrder(lessonId);
   const isLocked = useIsLessonRunning(lessonId);
   const startMinutes = useMemo(() => getStartMinutes(segments), [segments]);
+  const dragStateRef = useRef<DragState>(null);
+
+  function handleDragBegin(): void {
+    triggerHaptic('impact');
+    // An earlier pan that dragged no row leaves its distance here.
+    dragStateRef.current?.touchTranslate.set(0);
+  }
+
+  function handleDragEnd({ from, to }: DragEndParams<Segment>): void {
+    triggerHaptic('selection');
+    // A row that stays active adds all later scrolling to its next drag.
+    if (from === to) dragStateRef.current?.activeIndexAnim.set(-1);
+    else move(from, to);
+  }
 
   const renderSegment = useCallback(
     ({ item: segment, drag, isActive }: RenderItemParams<Segment>) => {
@@ -79,19 +105,20 @@ export function SegmentList({
         // Every row stays mounted, so that the offsets of the sections below are exact.
         initialNumToRender={MAX_SEGMENT_COUNT}
         activationDistance={ACTIVATION_DISTANCE}
+        autoscrollThreshold={AUTOSCROLL_THRESHOLD}
         keyboardShouldPersistTaps="handled"
         containerStyle={styles.list}
         style={styles.list}
-        onAnimValInit={({ scrollOffset }) => onScrollOffsetInit(scrollOffset)}
+        onAnimValInit={(animatedValues) => {
+          dragStateRef.current = animatedValues;
+          onScrollOffsetInit(animatedValues.scrollOffset);
+        }}
         onScrollOffsetChange={onScrollOffsetChange}
         onContentSizeChange={(_width, height) => onContentHeightChange(height)}
         onTouchStart={onInteraction}
         onScrollBeginDrag={onInteraction}
-        onDragBegin={() => triggerHaptic('impact')}
-        onDragEnd={({ from, to }) => {
-          triggerHaptic('selection');
-          move(from, to);
-        }}
+        onDragBegin={handleDragBegin}
+        onDragEnd={handleDragEnd}
       />
       {retryMove && (
         <View style={styles.error}>
