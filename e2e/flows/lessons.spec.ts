@@ -1,5 +1,5 @@
 import { expect, test } from '../support/fixtures';
-import { swipeHorizontally } from '../support/gestures';
+import { dragVertically, swipeHorizontally } from '../support/gestures';
 import { getButton, getTextbox, openLesson, openPreview, selectTab } from '../support/preview';
 
 test('a swipe deletes a lesson after confirmation', async ({ page }) => {
@@ -10,6 +10,36 @@ test('a swipe deletes a lesson after confirmation', async ({ page }) => {
 
   await expect(page.getByText('Series circuits')).toBeVisible();
   await expect(page.getByText(/Food webs/)).toHaveCount(0);
+});
+
+test('the search field scrolls with the lessons, and New lesson stays in view', async ({
+  page,
+}) => {
+  await openPreview(page, { samples: 'typical' });
+
+  await getButton(page, /^Food webs/).hover();
+  await page.mouse.wheel(0, 500);
+
+  await expect(page.getByRole('searchbox')).not.toBeInViewport();
+  await expect(getButton(page, 'New lesson')).toBeInViewport();
+});
+
+test('a row stays under the finger when it is held again after scrolling', async ({ page }) => {
+  await openPreview(page, { samples: 'typical' });
+  await openLesson(page, 'Particles and diffusion');
+  const handle = page.getByTestId('drag-handle-2');
+  const row = handle.locator('..');
+  await dragVertically(handle, 0);
+  await expect(row).toHaveCSS('box-shadow', 'none');
+  await page.mouse.wheel(0, 200);
+  await expect(page.getByRole('heading', { name: 'Teach', exact: true })).toBeInViewport();
+  await handle.hover();
+  const expectedBox = await row.boundingBox();
+
+  await page.mouse.down();
+  await expect(row).not.toHaveCSS('box-shadow', 'none');
+
+  expect(await row.boundingBox()).toEqual(expectedBox);
 });
 
 test('the section control stays in view and follows the scroll position', async ({ page }) => {

@@ -5,6 +5,7 @@ import {
   listLessonNames,
 } from '@/services/database/queries/listLessonNames';
 import { useServices } from '@/services/ServicesContext';
+import { getErrorRefetchIntervalMs } from './getErrorRefetchIntervalMs';
 import { queryKeys } from './queryKeys';
 
 const NO_NAMES: LessonName[] = [];
@@ -15,6 +16,7 @@ export function useLessonNames(field: LessonNameField): LessonName[] {
   const { data } = useQuery({
     queryKey: [...queryKeys.allLessons, 'names', field],
     queryFn: () => database.runQuery((sql) => listLessonNames(sql, field)),
+    refetchInterval: getErrorRefetchIntervalMs,
   });
   return data ?? NO_NAMES;
 }

@@ -47,6 +47,31 @@ it('loads the next page at the end of the list', async () => {
   expect(screen.UNSAFE_getByType(FlatList).props.data).toHaveLength(35);
 });
 
+it('loads a failed page with Try again', async () => {
+  const app = await launchApp(...Array(35).fill({ date: '2027-01-04' }));
+  await screen.findByText('Earlier');
+  app.connection.failReads();
+  fireEvent(screen.UNSAFE_getByType(FlatList), 'endReached');
+  await screen.findByText("Couldn't load all your lessons.");
+  app.connection.stopFailing();
+
+  await pressButton('Try again');
+
+  expect(screen.UNSAFE_getByType(FlatList).props.data).toHaveLength(35);
+});
+
+it('opens one document on a double tap', async () => {
+  await launchApp({ title: 'Fractions' });
+  const card = await screen.findByRole('button', { name: /^Fractions,/ });
+  fireEvent.press(card);
+  fireEvent.press(card);
+  await screen.findByRole('tab', { name: 'Plan' });
+
+  await pressButton('Back');
+
+  expect(screen.getByRole('heading', { name: 'Lessons' })).toBeOnTheScreen();
+});
+
 it('shows only the lessons that match the search', async () => {
   await launchApp({ title: 'Fractions' }, { title: 'Énergie' });
 
@@ -98,6 +123,19 @@ it('recovers from a failed read with Try again', async () => {
   await pressButton('Try again');
 
   expect(await screen.findByText('Fractions')).toBeOnTheScreen();
+});
+
+it('shows the class filter once a failed read of the classes succeeds', async () => {
+  const app = new TestApp();
+  await app.storeLesson({ className: '7B' });
+  await app.storeLesson({ className: '8A' });
+  app.connection.shouldFail = (source) => source.includes('WITH RECURSIVE');
+  await app.launch();
+  app.connection.stopFailing();
+
+  await advanceTime(5000);
+
+  expect(await screen.findByRole('radio', { name: '8A' })).toBeOnTheScreen();
 });
 
 describe('deleting a lesson', () => {

@@ -11,10 +11,19 @@ import { LessonCard } from './LessonCard';
 interface LessonListProps {
   lessons: readonly LessonSummary[];
   today: CalendarDate;
+  /** Scrolls with the cards, which leaves them room at large text sizes and in landscape. */
+  header: ReactElement;
+  emptyState: ReactElement | null;
   onEndReached: () => void;
 }
 
-export function LessonList({ lessons, today, onEndReached }: LessonListProps): ReactElement {
+export function LessonList({
+  lessons,
+  today,
+  header,
+  emptyState,
+  onEndReached,
+}: LessonListProps): ReactElement {
   const { t } = useTranslation();
   const [lessonToDelete, setLessonToDelete] = useState<LessonSummary | null>(null);
   const listRef = useRef<FlatList<LessonSummary>>(null);
@@ -50,6 +59,8 @@ export function LessonList({ lessons, today, onEndReached }: LessonListProps): R
         data={lessons}
         keyExtractor={({ id }) => id}
         renderItem={renderLesson}
+        ListHeaderComponent={header}
+        ListEmptyComponent={emptyState}
         onEndReached={onEndReached}
         initialNumToRender={8}
         windowSize={7}

@@ -5,6 +5,7 @@ import {
   type PreviousActionStep,
 } from '@/services/database/queries/findPreviousActionStep';
 import { useServices } from '@/services/ServicesContext';
+import { getErrorRefetchIntervalMs } from '@/state/getErrorRefetchIntervalMs';
 import { queryKeys } from '@/state/queryKeys';
 
 export function usePreviousActionStepQuery(
@@ -14,5 +15,6 @@ export function usePreviousActionStepQuery(
   return useQuery({
     queryKey: [...queryKeys.allLessons, 'previousActionStep', lesson],
     queryFn: () => database.runQuery((sql) => findPreviousActionStep(sql, lesson)),
+    refetchInterval: getErrorRefetchIntervalMs,
   });
 }

@@ -1,19 +1,15 @@
 import ChartNoAxesColumn from 'lucide-react-native/icons/chart-no-axes-column';
 import Plus from 'lucide-react-native/icons/plus';
-import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { ClassFilter } from '@/components/ClassFilter';
 import {
-  Button,
-  EmptyState,
   ErrorNotice,
   ErrorState,
   IconButton,
   PageTitle,
   Screen,
-  ScreenScrollView,
   SearchField,
   spacing,
   Stack,
@@ -24,6 +20,7 @@ import { useLessonNames } from '@/state/useLessonNames';
 import { useToday } from '@/state/useToday';
 import { LessonList } from '../components/LessonList';
 import { NoLessonsState } from '../components/NoLessonsState';
+import { NoResultsState } from '../components/NoResultsState';
 import { useLessonListQuery } from '../hooks/useLessonListQuery';
 
 export function LessonListScreen(): ReactElement {
@@ -39,7 +36,6 @@ export function LessonListScreen(): ReactElement {
 
   const lessons = query.data?.lessons;
   const isLibraryEmpty = lessons?.length === 0 && !query.data?.isFiltered;
-  const hasNoResults = lessons?.length === 0 && !isLibraryEmpty;
 
   function clearFilters(): void {
     setSearchText('');
@@ -49,6 +45,32 @@ export function LessonListScreen(): ReactElement {
   function loadNextPage(): void {
     if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
   }
+
+  function retryRead(): void {
+    void (query.isFetchNextPageError ? query.fetchNextPage() : query.refetch());
+  }
+
+  function renderEmptyState(): ReactElement | null {
+    if (!lessons && !query.isError) return null;
+    return (
+      <View style={styles.emptyState}>
+        {lessons ? <NoResultsState onShowAll={clearFilters} /> : <ErrorState onRetry={retryRead} />}
+      </View>
+    );
+  }
+
+  const filters = (
+    <Stack gap="sm">
+      <View style={styles.search}>
+        <SearchField
+          label={t('lessons.list.search')}
+          value={searchText}
+          onChangeText={setSearchText}
+        />
+      </View>
+      <ClassFilter classes={classes} classKey={classKey} onChange={setSelectedClassKey} />
+    </Stack>
+  );
 
   return (
     <Screen>
@@ -70,41 +92,28 @@ export function LessonListScreen(): ReactElement {
             </>
           )}
         </PageTitle>
-        {!isLibraryEmpty && (
-          <SearchField
-            label={t('lessons.list.search')}
-            value={searchText}
-            onChangeText={setSearchText}
-          />
-        )}
         {query.isError && lessons && (
-          <ErrorNotice
-            message={t('lessons.list.loadMoreFailed')}
-            onRetry={() => void query.refetch()}
-          />
+          <ErrorNotice message={t('lessons.list.loadMoreFailed')} onRetry={retryRead} />
         )}
       </Stack>
-      <ClassFilter classes={classes} classKey={classKey} onChange={setSelectedClassKey} />
-      {query.isError && !lessons && <ErrorState onRetry={() => void query.refetch()} />}
-      {isLibraryEmpty && <NoLessonsState />}
-      {hasNoResults && (
-        <ScreenScrollView>
-          <EmptyState
-            icon={SearchX}
-            title={t('lessons.list.noResultsTitle')}
-            message={t('lessons.list.noResultsMessage')}
-          >
-            <Button label={t('lessons.list.showAll')} variant="secondary" onPress={clearFilters} />
-          </EmptyState>
-        </ScreenScrollView>
-      )}
-      {lessons && lessons.length > 0 && (
-        <LessonList lessons={lessons} today={today} onEndReached={loadNextPage} />
+      {isLibraryEmpty ? (
+        <NoLessonsState />
+      ) : (
+        <LessonList
+          lessons={lessons ?? []}
+          today={today}
+          header={filters}
+          emptyState={renderEmptyState()}
+          onEndReached={loadNextPage}
+        />
       )}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  header: { paddingHorizontal: spacing.gutter, paddingTop: spacing.sm, paddingBottom: spacing.sm },
+  header: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.sm },
+  search: { paddingHorizontal: spacing.gutter, paddingTop: spacing.xs },
+  // It is not centred vertically, so that the search keyboard does not cover it.
+  emptyState: { paddingHorizontal: spacing.gutter, paddingTop: spacing.xl },
 });
