@@ -1,6 +1,7 @@
 import { captureScreen, OTHER_VIEWPORTS } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
-import { getButton, getTextbox, openLesson, openPreview } from '../support/preview';
+import { dragVertically } from '../support/gestures';
+import { getButton, getTextbox, openLesson, openPreview, setFailure } from '../support/preview';
 
 test('an empty plan and a new segment', async ({ page }) => {
   await openPreview(page, { samples: 'typical' });
@@ -21,6 +22,24 @@ test('the segment editor', async ({ page }) => {
   await expect(page.getByText('Edit segment')).toBeVisible();
   await captureScreen(page, 'planning/segment-editor', OTHER_VIEWPORTS);
 
+  await setFailure(page, 'writes');
+  await getButton(page, 'Save').click();
+  await expect(page.getByText(/^Couldn't save/)).toBeVisible();
+  await getButton(page, 'Duplicate segment').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'planning/segment-failed');
+
   await getButton(page, 'Delete segment').click();
   await captureScreen(page, 'planning/segment-delete');
+});
+
+test('a plan of 30 segments, and a move that cannot be saved', async ({ page }) => {
+  await openPreview(page, { samples: 'extreme' });
+  await openLesson(page, 'Thirty stations');
+  await page.getByTestId('drag-handle-10').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'planning/plan-extreme', OTHER_VIEWPORTS);
+
+  await setFailure(page, 'writes');
+  await dragVertically(page.getByTestId('drag-handle-10'), -90);
+  await expect(page.getByText("Couldn't save the new order.")).toBeVisible();
+  await captureScreen(page, 'planning/move-failed');
 });

@@ -2,7 +2,7 @@ import { hide as hideSplashScreen } from 'expo-splash-screen';
 import type { ReactElement, ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
-import { ErrorState, Screen } from '@/design-system';
+import { ErrorState, Screen, ScreenScrollView } from '@/design-system';
 
 interface RootErrorBoundaryProps {
   children: ReactNode;
@@ -15,11 +15,13 @@ export function RootErrorBoundary({ children }: RootErrorBoundaryProps): ReactEl
       onError={() => hideSplashScreen()}
       fallbackRender={({ resetErrorBoundary }) => (
         <Screen>
-          <ErrorState
-            title={t('common.errors.unexpectedTitle')}
-            message={t('common.errors.unexpectedMessage')}
-            onRetry={() => resetErrorBoundary()}
-          />
+          <ScreenScrollView>
+            <ErrorState
+              title={t('common.errors.unexpectedTitle')}
+              message={t('common.errors.unexpectedMessage')}
+              onRetry={() => resetErrorBoundary()}
+            />
+          </ScreenScrollView>
         </Screen>
       )}
     >

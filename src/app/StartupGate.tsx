@@ -3,7 +3,7 @@ import { useFonts } from 'expo-font';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ErrorState, fontAssets, Screen } from '@/design-system';
+import { ErrorState, fontAssets, Screen, ScreenScrollView } from '@/design-system';
 import { findActiveRun } from '@/services/database/queries/findActiveRun';
 import { getSettings } from '@/services/database/repositories/settingsRepository';
 import { useServices } from '@/services/ServicesContext';
@@ -41,11 +41,13 @@ export function StartupGate({ children }: StartupGateProps): ReactElement | null
   if (startup.isSuccess) return <>{children}</>;
   return (
     <Screen>
-      <ErrorState
-        title={t('common.errors.databaseTitle')}
-        message={t('common.errors.databaseMessage')}
-        onRetry={() => void startup.refetch()}
-      />
+      <ScreenScrollView>
+        <ErrorState
+          title={t('common.errors.databaseTitle')}
+          message={t('common.errors.databaseMessage')}
+          onRetry={() => void startup.refetch()}
+        />
+      </ScreenScrollView>
     </Screen>
   );
 }

@@ -42,7 +42,7 @@ export function GanttStrip({
           ? ([applyOpacity(fill, 0.32), applyOpacity(fill, 0.32)] as const)
           : ([applyOpacity(fill, 0.85), fill] as const);
         return (
-          <View key={index} style={{ width: `${widthFraction * 100}%` }}>
+          <View key={index} style={[styles.slot, { width: `${widthFraction * 100}%` }]}>
             <LinearGradient colors={gradientColors} style={[styles.block, { borderRadius }]}>
               {hasIcons && widthFraction >= MIN_WIDTH_FRACTION_FOR_ICON && (
                 <Icon
@@ -64,9 +64,11 @@ export function GanttStrip({
 
 const styles = StyleSheet.create({
   strip: { flexDirection: 'row' },
+  // A block wider than its slot overflows equally into the gaps on both sides, so it stays visible.
+  slot: { flexDirection: 'row', justifyContent: 'center' },
   block: {
     flex: 1,
-    minWidth: 2,
+    minWidth: 3,
     marginHorizontal: 1.5,
     alignItems: 'center',
     justifyContent: 'center',

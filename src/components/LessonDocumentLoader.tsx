@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ErrorState, Screen, TopBar } from '@/design-system';
+import { ErrorState, Screen, ScreenScrollView, TopBar } from '@/design-system';
 import { useAppNavigation } from '@/state/navigation';
 import { useLessonDocumentQuery } from '@/state/useLessonDocument';
 
@@ -22,7 +22,11 @@ export function LessonDocumentLoader({
   return (
     <Screen isModal={isModal}>
       <TopBar exitKind={isModal ? 'close' : 'back'} onExit={() => navigation.goBack()} />
-      {query.isError && <ErrorState onRetry={() => void query.refetch()} />}
+      {query.isError && (
+        <ScreenScrollView>
+          <ErrorState onRetry={() => void query.refetch()} />
+        </ScreenScrollView>
+      )}
     </Screen>
   );
 }

@@ -28,6 +28,7 @@ export * from './components/StatisticRow';
 export * from './components/SwitchRow';
 export * from './components/TextField';
 export * from './components/TextInput';
+export * from './components/TitleRow';
 export * from './components/TopBar';
 export * from './haptics';
 export * from './primitives';

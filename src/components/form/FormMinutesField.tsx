@@ -8,6 +8,7 @@ import { Chip, Field, IconButton, Row, TextInput, typography } from '@/design-sy
 import { parseMinutes } from '@/domain/fieldSchemas';
 import { clampToRange, type IntegerRange } from '@/domain/limits';
 import { formatMinutes } from '@/services/i18n/formatters';
+import { getReturnKeyProps } from './getReturnKeyProps';
 
 interface FormMinutesFieldProps<Input extends FieldValues, Output> {
   control: Control<Input, unknown, Output>;
@@ -19,6 +20,8 @@ interface FormMinutesFieldProps<Input extends FieldValues, Output> {
   stepMinutes: number;
   presetMinutes: readonly number[];
   isLocked?: boolean;
+  /** Focuses the next field when Return is pressed. */
+  onNext?: () => void;
 }
 
 function applyStep(text: string, stepMinutes: number, range: IntegerRange): string {
@@ -35,6 +38,7 @@ export function FormMinutesField<Input extends FieldValues, Output>({
   stepMinutes,
   presetMinutes,
   isLocked = false,
+  onNext,
 }: FormMinutesFieldProps<Input, Output>): ReactElement {
   const { t } = useTranslation();
   return (
@@ -62,7 +66,9 @@ export function FormMinutesField<Input extends FieldValues, Output>({
                 value={field.value}
                 onChangeText={field.onChange}
                 onBlur={field.onBlur}
+                accessibilityHint={fieldState.error?.message ?? hint}
                 style={styles.input}
+                {...getReturnKeyProps(onNext)}
               />
               <IconButton
                 icon={Plus}

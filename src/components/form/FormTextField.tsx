@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { type Control, Controller, type FieldPathByValue, type FieldValues } from 'react-hook-form';
 import { TextField, type TextFieldProps } from '@/design-system';
+import { getReturnKeyProps } from './getReturnKeyProps';
 
 interface FormTextFieldProps<Input extends FieldValues, Output> extends TextFieldProps {
   control: Control<Input, unknown, Output>;
@@ -16,9 +17,6 @@ export function FormTextField<Input extends FieldValues, Output>({
   onNext,
   ...fieldProps
 }: FormTextFieldProps<Input, Output>): ReactElement {
-  const returnKeyProps: Partial<TextFieldProps> = onNext
-    ? { enterKeyHint: 'next', submitBehavior: 'submit', onSubmitEditing: onNext }
-    : {};
   return (
     <Controller
       control={control}
@@ -30,7 +28,7 @@ export function FormTextField<Input extends FieldValues, Output>({
           onChangeText={field.onChange}
           onBlur={field.onBlur}
           errorMessage={fieldState.error?.message}
-          {...returnKeyProps}
+          {...getReturnKeyProps(onNext)}
           {...fieldProps}
         />
       )}

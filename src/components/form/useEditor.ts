@@ -28,7 +28,8 @@ export function useEditor<Input extends FieldValues, Output>(
 
   function close(): void {
     isCloseRequestedRef.current = true;
-    navigation.goBack();
+    // If the screen was closed during the write, this would close the screen below it.
+    if (navigation.isFocused()) navigation.goBack();
   }
 
   return {

@@ -11,6 +11,9 @@ interface PageTitleProps {
 /** About two lines of the `title` variant on a phone. */
 const MAX_LARGE_TITLE_LENGTH = 44;
 
+/** Both platforms enlarge titles less than body text, so that a word still fits on a line. */
+const MAX_TITLE_FONT_SCALE = 1.6;
+
 export function PageTitle({ overline, title, children }: PageTitleProps): ReactElement {
   return (
     <Row gap="sm" align="flex-end">
@@ -18,7 +21,11 @@ export function PageTitle({ overline, title, children }: PageTitleProps): ReactE
         <Text variant="overline" color="textSecondary" numberOfLines={2}>
           {overline}
         </Text>
-        <Text variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title'} role="heading">
+        <Text
+          variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title'}
+          role="heading"
+          maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+        >
           {title}
         </Text>
       </Stack>

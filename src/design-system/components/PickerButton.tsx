@@ -1,5 +1,6 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactElement, ReactNode } from 'react';
+import { Keyboard } from 'react-native';
 import { Icon, Pressable, Stack, Text } from '../primitives';
 import { FieldFrame } from './FieldFrame';
 
@@ -17,8 +18,13 @@ export function PickerButton({
   leading,
   onPress,
 }: PickerButtonProps): ReactElement {
+  function handlePress(): void {
+    Keyboard.dismiss();
+    onPress();
+  }
+
   return (
-    <Pressable aria-label={label} aria-valuetext={valueText} onPress={onPress}>
+    <Pressable aria-label={label} aria-valuetext={valueText} onPress={handlePress}>
       <FieldFrame>
         {leading}
         <Stack grow>

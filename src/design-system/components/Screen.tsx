@@ -1,8 +1,9 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../theme';
 import { sizes, spacing } from '../tokens';
+import { FooterHeightContext, SetFooterHeightContext } from './FooterHeightContext';
 
 export interface ScreenProps {
   /** Set it if the route has `presentation: 'modal'`, which iOS shows below the status bar. */
@@ -14,6 +15,7 @@ export interface ScreenProps {
 export function Screen({ isModal = false, children }: ScreenProps): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const [footerHeight, setFooterHeight] = useState(0);
   const topInset = isModal && Platform.OS === 'ios' ? 0 : insets.top;
   return (
     <View
@@ -27,7 +29,11 @@ export function Screen({ isModal = false, children }: ScreenProps): ReactElement
         },
       ]}
     >
-      <View style={styles.column}>{children}</View>
+      <View style={styles.column}>
+        <SetFooterHeightContext value={setFooterHeight}>
+          <FooterHeightContext value={footerHeight}>{children}</FooterHeightContext>
+        </SetFooterHeightContext>
+      </View>
     </View>
   );
 }

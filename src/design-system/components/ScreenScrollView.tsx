@@ -1,22 +1,24 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, use } from 'react';
 import { StyleSheet } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { sizes, spacing } from '../tokens';
+import { spacing } from '../tokens';
+import { FooterHeightContext } from './FooterHeightContext';
 
 interface ScreenScrollViewProps {
   children: ReactNode;
 }
 
-/** The space kept between a focused field and the keyboard, for a `ScreenFooter` and an error. */
-const KEYBOARD_CLEARANCE = sizes.button + spacing.xxxl + spacing.lg;
+/** The space kept in view below a focused field, for its error message or suggestions. */
+const FIELD_CLEARANCE = spacing.xxxl + spacing.lg;
 
 /** A screen's scrolling content, with the gutters. It keeps a focused field above the keyboard. */
 export function ScreenScrollView({ children }: ScreenScrollViewProps): ReactElement {
   const insets = useSafeAreaInsets();
+  const footerHeight = use(FooterHeightContext);
   return (
     <KeyboardAwareScrollView
-      bottomOffset={KEYBOARD_CLEARANCE}
+      bottomOffset={footerHeight + FIELD_CLEARANCE}
       keyboardShouldPersistTaps="handled"
       tabIndex={0}
       contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.xl }]}

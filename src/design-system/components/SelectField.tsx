@@ -53,7 +53,7 @@ export function SelectField<Value extends string>({
       }
     >
       {options.map((option) => (
-        <Picker.Item key={option.value} {...option} fontFamily={fontFamilies.regular} />
+        <Picker.Item key={option.value} {...option} />
       ))}
     </Picker>
   );

@@ -30,18 +30,19 @@ export function Sheet({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const bottomStyle = { paddingBottom: insets.bottom + spacing.gutter };
   return (
     <Overlay label={title} position="flex-end" onClose={onClose}>
       <View
         style={[
           styles.sheet,
           isFullHeight && styles.fullHeight,
-          { backgroundColor: colors.background, paddingBottom: insets.bottom + spacing.md },
+          { backgroundColor: colors.background },
         ]}
       >
         <Row gap="md" style={styles.header}>
           <Stack grow>
-            <Text variant="heading" role="heading" numberOfLines={2}>
+            <Text variant="heading" role="heading" numberOfLines={2} maxFontSizeMultiplier={1.4}>
               {title}
             </Text>
           </Stack>
@@ -50,11 +51,11 @@ export function Sheet({
         <ScrollView
           keyboardShouldPersistTaps="handled"
           tabIndex={0}
-          contentContainerStyle={styles.content}
+          contentContainerStyle={[styles.content, footer === undefined && bottomStyle]}
         >
           {children}
         </ScrollView>
-        {footer !== undefined && <View style={styles.content}>{footer}</View>}
+        {footer !== undefined && <View style={[styles.content, bottomStyle]}>{footer}</View>}
       </View>
     </Overlay>
   );

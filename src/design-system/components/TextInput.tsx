@@ -2,10 +2,11 @@ import { type ReactElement, type Ref, useState } from 'react';
 import {
   TextInput as NativeTextInput,
   type TextInputProps as NativeTextInputProps,
+  Platform,
   StyleSheet,
 } from 'react-native';
 import { useTheme } from '../theme';
-import { radii, sizes, spacing, typography } from '../tokens';
+import { applyOpacity, radii, sizes, spacing, typography } from '../tokens';
 
 export interface TextInputProps extends NativeTextInputProps {
   ref?: Ref<NativeTextInput>;
@@ -28,7 +29,12 @@ export function TextInput({
   return (
     <NativeTextInput
       placeholderTextColor={colors.textSecondary}
-      selectionColor={colors.primary}
+      cursorColor={colors.primary}
+      selectionHandleColor={colors.primary}
+      // Android draws this colour behind selected text as it is. iOS makes it translucent.
+      selectionColor={
+        Platform.OS === 'android' ? applyOpacity(colors.primary, 0.3) : colors.primary
+      }
       keyboardAppearance={isDark ? 'dark' : 'light'}
       maxFontSizeMultiplier={2}
       onFocus={(event) => {

@@ -30,7 +30,13 @@ export function TopBar({ exitKind = 'back', onExit, title, children }: TopBarPro
       <IconButton icon={icon} label={t(labelKey)} onPress={onExit} />
       <Stack grow>
         {title !== undefined && (
-          <Text variant="item" role="heading" align="center" numberOfLines={1}>
+          <Text
+            variant="item"
+            role="heading"
+            align="center"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.3}
+          >
             {title}
           </Text>
         )}

@@ -5,6 +5,8 @@ import { getSegmentTitles } from '../../support/planActions';
 import { launchAppOnLesson } from '../../support/TestApp';
 import { advanceTime, fillField, pressButton, selectOption } from '../../support/userActions';
 
+const READ_DURATION_MS = 10_000;
+
 async function openFirstSegment(options?: LessonOptions) {
   const { app, lessonId } = await launchAppOnLesson(options);
   await pressButton(/^Segment 1, 5 min/);
@@ -41,6 +43,28 @@ it.each(['7.5', '0', '121'])('rejects %j minutes with a message at the field', a
   await pressButton('Save');
 
   expect(screen.getByText('Enter a whole number from 1 to 120')).toBeOnTheScreen();
+});
+
+it('opens one editor on a double tap of Add segment', async () => {
+  await launchAppOnLesson();
+  const addButton = screen.getByRole('button', { name: 'Add segment' });
+  fireEvent.press(addButton);
+  fireEvent.press(addButton);
+
+  await pressButton('Close');
+
+  expect(screen.getByRole('tab', { name: 'Plan' })).toBeOnTheScreen();
+});
+
+it('stays on the lesson when the editor is closed while it saves', async () => {
+  const { app } = await openFirstSegment();
+  void app.database.runQuery(() => new Promise((resolve) => setTimeout(resolve, READ_DURATION_MS)));
+  await pressButton('Save');
+  await pressButton('Close');
+
+  await advanceTime(READ_DURATION_MS);
+
+  expect(screen.getByRole('tab', { name: 'Plan' })).toBeOnTheScreen();
 });
 
 it('steps the minutes', async () => {

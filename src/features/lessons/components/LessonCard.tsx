@@ -2,7 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GanttStrip } from '@/components/GanttStrip';
-import { Card, Pressable, Row, spacing, Stack, Text } from '@/design-system';
+import { Card, Pressable, spacing, Stack, Text, TitleRow } from '@/design-system';
 import { getTotalPlannedMinutes, type LessonSummary } from '@/domain/lesson';
 import { StartLessonButton } from '@/features/teaching';
 import { formatCalendarDate, formatMinutes, joinDetails } from '@/services/i18n/formatters';
@@ -16,6 +16,8 @@ interface LessonCardProps {
   isNext: boolean;
   onDelete: (lesson: LessonSummary) => void;
 }
+
+const MIN_TITLE_WIDTH = 130;
 
 export const LessonCard = memo(function LessonCard({
   lesson,
@@ -41,17 +43,19 @@ export const LessonCard = memo(function LessonCard({
           onPress={() => openLesson(lesson.id)}
           style={styles.summary}
         >
-          <Row gap="sm" align="flex-start">
-            <Stack grow>
+          <Stack>
+            <TitleRow
+              minTitleWidth={MIN_TITLE_WIDTH}
+              trailing={<StatusBadge status={lesson.status} />}
+            >
               <Text variant={isNext ? 'heading' : 'item'} numberOfLines={3}>
                 {lesson.title}
               </Text>
-              <Text variant="caption" color="textSecondary">
-                {joinDetails(details)}
-              </Text>
-            </Stack>
-            <StatusBadge status={lesson.status} />
-          </Row>
+            </TitleRow>
+            <Text variant="caption" color="textSecondary">
+              {joinDetails(details)}
+            </Text>
+          </Stack>
           {lesson.segments.length > 0 && (
             <GanttStrip segments={lesson.segments} height={isNext ? 36 : 8} />
           )}

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { EditorScreen } from '@/components/form';
-import { Button, Row } from '@/design-system';
+import { Button, Row, spacing } from '@/design-system';
 import { DEFAULT_TARGET_MINUTES } from '@/domain/limits';
 import { createLesson } from '@/services/database/mutations/lessonMutations';
 import { type RouteProps, useAppNavigation, useOpenLesson } from '@/state/navigation';
@@ -61,5 +61,5 @@ export function NewLessonScreen({ route }: RouteProps<'NewLesson'>): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  action: { flexGrow: 1 },
+  action: { flexGrow: 1, paddingHorizontal: spacing.md },
 });

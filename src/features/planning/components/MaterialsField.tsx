@@ -46,9 +46,14 @@ export function MaterialsField({ form }: MaterialsFieldProps): ReactElement {
       )}
       <Row gap="sm">
         <TextInput
-          ref={inputRef}
+          // An invalid submit focuses this input for an error of either value.
+          ref={(input) => {
+            inputRef(input);
+            materials.ref(input);
+          }}
           aria-label={t('planning.editor.materials')}
           placeholder={t('planning.editor.materialPlaceholder')}
+          accessibilityHint={errorMessage}
           isInvalid={errorMessage !== undefined}
           value={pendingText}
           onChangeText={setPendingText}

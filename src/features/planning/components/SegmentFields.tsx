@@ -40,6 +40,7 @@ export function SegmentFields({ form, isNew, areMinutesLocked }: SegmentFieldsPr
         stepMinutes={1}
         presetMinutes={[5, 10, 15]}
         isLocked={areMinutesLocked}
+        onNext={() => form.setFocus('activity')}
       />
       <Controller
         control={control}

@@ -15,6 +15,7 @@ import {
   spacing,
   Stack,
   Text,
+  TitleRow,
   useTheme,
 } from '@/design-system';
 import type { Segment } from '@/domain/lesson';
@@ -34,6 +35,7 @@ interface SegmentRowProps {
 
 const DRAG_HANDLE_DELAY_MS = 80;
 const TILE_SIZE = 42;
+const MIN_TITLE_WIDTH = 100;
 
 export function SegmentRow({
   segment,
@@ -85,18 +87,16 @@ export function SegmentRow({
       >
         <IntentTile intent={intent} size={TILE_SIZE} />
         <Stack grow gap="xs">
-          <Row gap="sm" align="flex-start" justify="space-between">
+          <TitleRow
+            minTitleWidth={MIN_TITLE_WIDTH}
+            trailing={<Text weight="heavy">{formatMinutes(plannedMinutes)}</Text>}
+          >
             <Text weight="heavy">{title}</Text>
-            <Text weight="heavy" style={styles.figure}>
-              {formatMinutes(plannedMinutes)}
-            </Text>
-          </Row>
-          <Row gap="sm" justify="space-between">
-            <Row gap="sm" wrap grow>
-              <IntentChip intent={intent} />
-              {materials.length > 0 && <Hint icon={Paperclip} text={String(materials.length)} />}
-            </Row>
-            <Text variant="badge" weight="regular" color="textSecondary" style={styles.figure}>
+          </TitleRow>
+          <Row wrap style={styles.details}>
+            <IntentChip intent={intent} />
+            {materials.length > 0 && <Hint icon={Paperclip} text={String(materials.length)} />}
+            <Text variant="badge" weight="regular" color="textSecondary" style={styles.minuteRange}>
               {`${startMinute}–${startMinute + plannedMinutes}`}
             </Text>
           </Row>
@@ -140,6 +140,7 @@ const styles = StyleSheet.create({
     paddingRight: 0,
   },
   summaryWithoutHandle: { paddingRight: spacing.lg },
-  figure: { flexShrink: 0 },
+  details: { columnGap: spacing.sm, rowGap: spacing.xs },
+  minuteRange: { marginLeft: 'auto' },
   dragHandle: { width: sizes.touchTarget, alignItems: 'center', justifyContent: 'center' },
 });
