@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { readLesson } from '../../support/factories';
 import { openSegmentReflection } from '../../support/reflectionActions';
-import { launchAppOnLesson } from '../../support/TestApp';
+import { launchAppOnLesson, type TestApp } from '../../support/TestApp';
 import { advanceTime, fillField, pressButton } from '../../support/userActions';
 
 const NOTE = 'The back row lost the thread.';
@@ -26,6 +26,14 @@ async function moveAppToBackground() {
     .mock.calls.map(([, listener]) => listener);
   await act(async () => listeners.forEach((listener) => listener('background')));
   await advanceTime(0);
+}
+
+/** Blocks the database's queue until the returned function is called. */
+function suspendWrites(app: TestApp) {
+  let resumeWrites: () => void;
+  const suspension = new Promise<void>((resolve) => (resumeWrites = resolve));
+  void app.database.runTransaction(() => suspension);
+  return resumeWrites;
 }
 
 describe('segment notes', () => {
@@ -121,6 +129,46 @@ describe('segment notes', () => {
     await pressButton('Keep editing');
 
     expect(screen.getByLabelText('Notes')).toHaveDisplayValue(NOTE);
+  });
+
+  it('keeps the discard dialog open while a failed save is retried', async () => {
+    const { app } = await launchAppOnNotes();
+    app.connection.failWrites();
+    await fillField('Notes', NOTE);
+    await pressButton('Back');
+    suspendWrites(app);
+
+    await advanceTime(TYPING_PAUSE_MS);
+
+    expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+  });
+
+  it('saves and closes on Back once writes work again', async () => {
+    const { app, readNotes } = await launchAppOnNotes();
+    app.connection.failWrites();
+    await fillField('Notes', NOTE);
+    await advanceTime(TYPING_PAUSE_MS);
+    app.connection.stopFailing();
+
+    await pressButton('Back');
+
+    expect(screen.getByRole('tab', { name: 'Reflect' })).toBeOnTheScreen();
+    expect(await readNotes()).toEqual([NOTE]);
+  });
+
+  it('saves a deletion that is made while the deleted text is being written', async () => {
+    const { app, readNotes } = await launchAppOnNotes();
+    const resumeWrites = suspendWrites(app);
+    await fillField('Notes', NOTE);
+    await advanceTime(TYPING_PAUSE_MS);
+    await fillField('Notes', '');
+
+    await pressButton('Back');
+    resumeWrites();
+    await advanceTime(TYPING_PAUSE_MS);
+    await advanceTime(TYPING_PAUSE_MS);
+
+    expect(await readNotes()).toEqual(['']);
   });
 
   it('closes when text that cannot be saved is discarded', async () => {

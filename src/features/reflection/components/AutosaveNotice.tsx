@@ -19,6 +19,8 @@ export function AutosaveNotice<Values extends TextValues>(
   const navigation = useAppNavigation();
   const { status, hasUnsavedChanges, saveNow } = useAutosave(options);
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+  // Separate from `status`, which changes at each retry and would close and reopen the dialog.
+  const [isDialogOpen, setIsDialogOpen] = useState(false);
   const [isDiscarded, setIsDiscarded] = useState(false);
   const canLeave = !hasUnsavedChanges || isDiscarded;
   const isSaved = status === 'saved' && !hasUnsavedChanges;
@@ -26,8 +28,13 @@ export function AutosaveNotice<Values extends TextValues>(
 
   usePreventRemove(!canLeave, ({ data }) => {
     setBlockedAction(data.action);
-    saveNow();
+    void saveNow().then((outcome) => setIsDialogOpen(outcome !== 'saved'));
   });
+
+  function cancelLeaving(): void {
+    setIsDialogOpen(false);
+    setBlockedAction(null);
+  }
 
   useEffect(() => {
     if (blockedAction && canLeave) navigation.dispatch(blockedAction);
@@ -36,7 +43,7 @@ export function AutosaveNotice<Values extends TextValues>(
   return (
     <>
       {status === 'failed' && (
-        <ErrorNotice message={t('common.errors.saveFailed')} onRetry={saveNow} />
+        <ErrorNotice message={t('common.errors.saveFailed')} onRetry={() => void saveNow()} />
       )}
       {status === 'invalid' && (
         <ErrorNotice
@@ -50,11 +57,8 @@ export function AutosaveNotice<Values extends TextValues>(
           isCentered
         />
       )}
-      {blockedAction && hasError && !canLeave && (
-        <DiscardDialog
-          onDiscard={() => setIsDiscarded(true)}
-          onCancel={() => setBlockedAction(null)}
-        />
+      {isDialogOpen && !canLeave && (
+        <DiscardDialog onDiscard={() => setIsDiscarded(true)} onCancel={cancelLeaving} />
       )}
     </>
   );

@@ -15,7 +15,8 @@ interface Autosave {
   /** The outcome of the latest save. */
   status: AutosaveStatus;
   hasUnsavedChanges: boolean;
-  saveNow: () => void;
+  /** Resolves to the outcome, and never rejects. */
+  saveNow: () => Promise<AutosaveStatus>;
 }
 
 const DEBOUNCE_MS = 600;
@@ -35,10 +36,12 @@ export function useAutosave<Values extends TextValues>({
   const values = useWatch({ control: form.control }) as Values;
   const [savedValues, setSavedValues] = useState(() => ({ ...values }));
   const [status, setStatus] = useState<AutosaveStatus>('idle');
-  const hasUnsavedChanges = getChangedEntries(values, savedValues).length > 0;
+  // A pending write makes `savedValues` stale, so every field counts as changed until it settles.
+  const knownValues = status === 'saving' ? {} : savedValues;
+  const hasUnsavedChanges = getChangedEntries(values, knownValues).length > 0;
 
   async function saveValidValues(): Promise<AutosaveStatus> {
-    const changedEntries = getChangedEntries(form.getValues(), savedValues);
+    const changedEntries = getChangedEntries(form.getValues(), knownValues);
     const isValid = await form.trigger();
     const validEntries = changedEntries.filter(
       ([name]) => !form.getFieldState(name as Path<Values>).invalid,
@@ -51,14 +54,16 @@ export function useAutosave<Values extends TextValues>({
     return isValid ? 'saved' : 'invalid';
   }
 
-  function saveNow(): void {
+  async function saveNow(): Promise<AutosaveStatus> {
     setStatus('saving');
-    saveValidValues().then(setStatus, () => setStatus('failed'));
+    const outcome = await saveValidValues().catch(() => 'failed' as const);
+    setStatus(outcome);
+    return outcome;
   }
 
   // After an error, text that is changed back to its saved value must also clear the error.
   const saveIfNeeded = useEffectEvent(() => {
-    if (hasUnsavedChanges || status === 'invalid' || status === 'failed') saveNow();
+    if (hasUnsavedChanges || status === 'invalid' || status === 'failed') void saveNow();
   });
 
   useEffect(() => {
