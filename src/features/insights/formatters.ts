@@ -5,10 +5,6 @@ import { type CalendarDate, parseCalendarDate } from '@/domain/time';
 import { i18n } from '@/services/i18n';
 import { formatCalendarDate } from '@/services/i18n/formatters';
 
-export function formatMeanRating(rating: number): string {
-  return rating.toFixed(1);
-}
-
 /** Formats a difference from the plan to a tenth of a minute: "+2.5 min", "−1 min" or "On time". */
 export function formatOverrun(overrunMinutes: number): string {
   const minutes = Number(Math.abs(overrunMinutes).toFixed(1));

@@ -10,6 +10,7 @@ import {
   formatMinutes,
   joinDetails,
 } from '@/services/i18n/formatters';
+import { formatMeanRating, getEngagementLabel } from '@/services/i18n/ratingFormatters';
 
 export interface LabelledText {
   label: string;
@@ -62,11 +63,6 @@ function omitEmptyText<Item extends LabelledText>(items: readonly Item[]): Item[
   return items.filter(({ text }) => text !== '');
 }
 
-function formatEngagement({ rating, isSkipped }: ReportSegment): string {
-  if (rating === null) return i18n.t(isSkipped ? 'common.notTaught' : 'common.notRated');
-  return joinDetails([String(rating), i18n.t('common.rating', { returnObjects: true })[rating]]);
-}
-
 function formatStatistics({ statistics, barrierCount }: Report): Statistic[] {
   const { plannedMinutes, actualSeconds, averageRating } = statistics;
   return [
@@ -80,7 +76,7 @@ function formatStatistics({ statistics, barrierCount }: Report): Statistic[] {
       value:
         averageRating === null
           ? i18n.t('report.noValue')
-          : i18n.t('report.averageRating', { rating: averageRating.toFixed(1) }),
+          : i18n.t('report.averageRating', { rating: formatMeanRating(averageRating) }),
     },
     { label: i18n.t('report.barrierCount', { count: barrierCount }), value: String(barrierCount) },
   ];
@@ -94,7 +90,7 @@ function formatSegment(segment: ReportSegment): FormattedSegment {
     intent,
     planned: formatMinutes(segment.plannedMinutes),
     actual: actualSeconds === null ? i18n.t('common.notTimed') : formatActualMinutes(actualSeconds),
-    engagement: formatEngagement(segment),
+    engagement: joinDetails([segment.rating?.toString() ?? '', getEngagementLabel(segment)]),
     learningEvidence: learningEvidence ? i18n.t(`common.learningEvidence.${learningEvidence}`) : '',
     note,
   };

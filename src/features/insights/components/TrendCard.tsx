@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { EngagementTrend, Sample } from '@/domain/insights';
-import { formatMeanRating, formatPeriod, formatSampleSize } from '../formatters';
+import { formatMeanRating } from '@/services/i18n/ratingFormatters';
+import { formatPeriod, formatSampleSize } from '../formatters';
 import { ChartCard } from './ChartCard';
 import { TooFewLessonsCard } from './TooFewLessonsCard';
 import { TrendChart } from './TrendChart';

@@ -5,7 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { Button, Row, Stack, Text } from '@/design-system';
 import type { EngagementTrend } from '@/domain/insights';
 import { joinDetails } from '@/services/i18n/formatters';
-import { formatMeanRating, formatPeriod, formatSegmentCount } from '../formatters';
+import { formatMeanRating } from '@/services/i18n/ratingFormatters';
+import { formatPeriod, formatSegmentCount } from '../formatters';
 
 interface TrendFiguresProps {
   trend: EngagementTrend;

@@ -9,6 +9,7 @@ import { SelectionMark } from '@/components/SelectionMark';
 import { Hint, Icon, Pressable, Row, sizes, spacing, Stack, Text } from '@/design-system';
 import type { Segment } from '@/domain/lesson';
 import { getSegmentCoverage } from '@/domain/reflection';
+import { getEngagementLabel } from '@/services/i18n/ratingFormatters';
 import { useAppNavigation } from '@/state/navigation';
 import { useLessonDocument } from '@/state/useLessonDocument';
 import { useSegmentRating } from '../hooks/useSegmentRating';
@@ -29,9 +30,7 @@ export function RatingRow({ segment }: RatingRowProps): ReactElement {
     (document) => getSegmentCoverage(document, segmentId) === 'unreached',
   );
   const { rating, note, isSkipped } = content;
-  const unratedStatus = t(isSkipped ? 'common.notTaught' : 'common.notRated');
-  const status =
-    rating === null ? unratedStatus : t('common.rating', { returnObjects: true })[rating];
+  const status = getEngagementLabel(content);
 
   return (
     <Stack style={styles.container}>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Pressable, radii, sizes, spacing, Stack, Text, useTheme } from '@/design-system';
 import { RATING_VALUES, type RatingValue } from '@/domain/reflection';
+import { getRatingLabel } from '@/services/i18n/ratingFormatters';
 
 interface RatingScaleProps {
   segmentTitle: string;
@@ -21,7 +22,6 @@ export function RatingScale({
 }: RatingScaleProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const labels = t('common.rating', { returnObjects: true });
   return (
     <Stack
       role="radiogroup"
@@ -30,7 +30,7 @@ export function RatingScale({
     >
       {RATING_VALUES.map((value) => {
         const isSelected = value === rating;
-        const label = labels[value];
+        const label = getRatingLabel(value);
         return (
           <Pressable
             key={value}

@@ -7,6 +7,7 @@ import { getSegmentOutcomes } from '@/domain/lesson';
 import { getLessonStatistics, getTimeComparison } from '@/domain/reflection';
 import { roundToMinutes } from '@/domain/time';
 import { formatActualMinutes, formatMinutes } from '@/services/i18n/formatters';
+import { formatMeanRating } from '@/services/i18n/ratingFormatters';
 import { useLessonDocument } from '@/state/useLessonDocument';
 
 interface StatisticsCardProps {
@@ -35,7 +36,10 @@ function LessonTotals({ lessonId }: StatisticsCardProps): ReactElement {
         ];
   const engagement = {
     label: t('reflection.statistics.engagement'),
-    value: averageRating?.toFixed(1) ?? t('reflection.statistics.noAverage'),
+    value:
+      averageRating === null
+        ? t('reflection.statistics.noAverage')
+        : formatMeanRating(averageRating),
   };
   return (
     <View style={styles.totals}>
