@@ -71,3 +71,24 @@ it('leaves out the sections and columns that have no content', () => {
 it('has no table for a lesson without segments', () => {
   expect(renderHtml(createReportDocument({ outcomes: [] }))).not.toContain('<table');
 });
+
+it('writes the header into each table of a long lesson', () => {
+  const text = renderText({ outcomes: Array.from({ length: 30 }, () => ({})) });
+
+  expect(text.match(/Segment Planned Actual Engagement/g)).toHaveLength(3);
+});
+
+it.each([
+  { textLength: 400, isSideBySide: true },
+  { textLength: 401, isSideBySide: false },
+])(
+  'sets a summary of $textLength characters side by side: $isSideBySide',
+  ({ textLength, isSideBySide }) => {
+    const document = createReportDocument({
+      strengthsSummary: 'a'.repeat(textLength),
+      actionStep: 'Talk less',
+    });
+
+    expect(renderHtml(document).includes('class="columns"')).toBe(isSideBySide);
+  },
+);

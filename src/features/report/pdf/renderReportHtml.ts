@@ -9,6 +9,9 @@ import { renderSegmentTable } from './renderSegmentTable';
 import { renderLabelledText, renderText } from './renderText';
 import { REPORT_STYLESHEET } from './reportStylesheet';
 
+/** A longer callout would leave a tall, mostly empty one beside it. */
+const MAX_SIDE_BY_SIDE_TEXT_LENGTH = 400;
+
 function renderHeader({ title, details }: FormattedReport): Markup {
   return html`
     <header>
@@ -31,10 +34,12 @@ function renderCallout({ label, text, background }: Callout): Markup {
   `;
 }
 
-function renderCallouts(callouts: readonly Callout[]): Markup | false {
-  return (
-    callouts.length > 0 && html`<section class="callouts">${callouts.map(renderCallout)}</section>`
-  );
+function renderSummary(callouts: readonly Callout[]): Markup | Markup[] {
+  const isSideBySide =
+    callouts.length > 1 &&
+    callouts.every(({ text }) => text.length <= MAX_SIDE_BY_SIDE_TEXT_LENGTH);
+  const items = callouts.map(renderCallout);
+  return isSideBySide ? html`<div class="columns">${items}</div>` : items;
 }
 
 function renderStatistic({ label, value }: Statistic): Markup {
@@ -61,11 +66,16 @@ function renderBarrier({ heading, description, fields, checkpoints }: FormattedB
   `;
 }
 
+/** WebKit ignores `break-after: avoid`, so the title shares a block with the first barrier. */
 function renderBarrierSection({ title, barriers }: BarrierSection): Markup {
+  const articles = barriers.map(renderBarrier);
   return html`
     <section>
-      <h2 class="section-title">${title}</h2>
-      ${barriers.map(renderBarrier)}
+      <div class="section-start">
+        <h2 class="section-title">${title}</h2>
+        ${articles.slice(0, 1)}
+      </div>
+      ${articles.slice(1)}
     </section>
   `;
 }
@@ -88,11 +98,14 @@ export function renderReportHtml(report: FormattedReport): string {
         </style>
       </head>
       <body>
-        ${renderHeader(report)} ${renderCallouts(report.introduction)}
+        ${renderHeader(report)} ${report.introduction.map(renderCallout)}
         <section class="statistics">${report.statistics.map(renderStatistic)}</section>
         ${segments.length > 0 && [renderTimeComparison(timeComparison), renderSegmentTable(segments)]}
-        ${report.barrierSections.map(renderBarrierSection)} ${renderCallouts(report.summary)}
-        <footer>${report.attribution}</footer>
+        ${report.barrierSections.map(renderBarrierSection)}
+        <section class="closing">
+          ${renderSummary(report.summary)}
+          <footer>${report.attribution}</footer>
+        </section>
       </body>
     </html>`.source;
 }

@@ -3,24 +3,30 @@ import type { FormattedSegment } from '../formatReport';
 import { html, type Markup } from './html';
 import { renderIntentTile } from './renderGraphics';
 import { renderLabelledText, renderText } from './renderText';
+import { splitTableRows } from './splitTableRows';
 
 interface Column {
   title: string;
+  /** Aligns the column across tables. */
+  widthPx: number;
   getText: (segment: FormattedSegment) => string;
 }
 
 /** Returns the columns after the segment's title, without any that is empty in every row. */
 function getColumns(segments: readonly FormattedSegment[]): Column[] {
   const columns: Column[] = [
-    { title: i18n.t('common.planned'), getText: ({ planned }) => planned },
-    { title: i18n.t('common.actual'), getText: ({ actual }) => actual },
-    { title: i18n.t('report.engagement'), getText: ({ engagement }) => engagement },
-    { title: i18n.t('report.learningSeen'), getText: ({ learningEvidence }) => learningEvidence },
+    { title: i18n.t('common.planned'), widthPx: 76, getText: ({ planned }) => planned },
+    { title: i18n.t('common.actual'), widthPx: 80, getText: ({ actual }) => actual },
+    { title: i18n.t('report.engagement'), widthPx: 136, getText: ({ engagement }) => engagement },
+    {
+      title: i18n.t('report.learningSeen'),
+      widthPx: 116,
+      getText: ({ learningEvidence }) => learningEvidence,
+    },
   ];
   return columns.filter(({ getText }) => segments.some((segment) => getText(segment) !== ''));
 }
 
-/** Each segment has its own `tbody`, so that a page break never separates a row from its note. */
 function renderSegment(segment: FormattedSegment, columns: readonly Column[]): Markup {
   const noteRow = html`
     <tr>
@@ -44,17 +50,22 @@ function renderSegment(segment: FormattedSegment, columns: readonly Column[]): M
   `;
 }
 
-export function renderSegmentTable(segments: readonly FormattedSegment[]): Markup {
-  const columns = getColumns(segments);
+function renderTable(segments: readonly FormattedSegment[], columns: readonly Column[]): Markup {
   return html`
     <table>
       <thead>
         <tr class="overline">
           <th scope="col">${i18n.t('report.segment')}</th>
-          ${columns.map(({ title }) => html`<th scope="col">${title}</th>`)}
+          ${columns.map(({ title, widthPx }) => html`<th scope="col" style="width: ${widthPx}px">${title}</th>`)}
         </tr>
       </thead>
       ${segments.map((segment) => renderSegment(segment, columns))}
     </table>
   `;
+}
+
+/** A long lesson prints as several tables, each with the header. */
+export function renderSegmentTable(segments: readonly FormattedSegment[]): Markup[] {
+  const columns = getColumns(segments);
+  return splitTableRows(segments).map((rows) => renderTable(rows, columns));
 }

@@ -8,7 +8,13 @@ export const REPORT_FONTS: readonly PdfFont[] = [
   { family: FONT_FAMILY, weight: 800, assetId: fontAssets.Nunito_800ExtraBold },
 ];
 
-/** Widths are relative and no text has a fixed height, so the layout fits A4 and US Letter. */
+/**
+ * The width of A4 inside its margins. WebKit would print 7% larger than Chromium, and this width
+ * makes it scale the page down to match.
+ */
+const MIN_BODY_WIDTH_PX = 686;
+
+/** No text has a fixed height, and the body fills the page, so the layout fits A4 and US Letter. */
 export const REPORT_STYLESHEET = `
   * {
     box-sizing: border-box;
@@ -18,15 +24,17 @@ export const REPORT_STYLESHEET = `
     print-color-adjust: exact;
   }
   body {
+    min-width: ${MIN_BODY_WIDTH_PX}px;
     color: ${colors.textPrimary};
     font: 600 13px/1.4 ${FONT_FAMILY}, sans-serif;
     overflow-wrap: anywhere;
     -webkit-text-size-adjust: 100%;
   }
-  body > * + * { margin-top: 18px; }
+  body > * + *, .closing > * + * { margin-top: 18px; }
   h1, h2, h3, strong, th, li, .field-label { font-weight: 800; }
-  h2, h3 { break-after: avoid; }
-  tbody, article, li, footer, .statistics, .comparison, .callouts { break-inside: avoid; }
+  table, article, li, footer, .statistics, .comparison, .callout, .section-start, .closing {
+    break-inside: avoid;
+  }
   bdi { white-space: pre-wrap; }
   .paragraph bdi { display: block; unicode-bidi: plaintext; }
   .field-label { color: ${colors.textSecondary}; }
@@ -45,7 +53,7 @@ export const REPORT_STYLESHEET = `
   .details span + span::before { content: ' · '; }
   .app-mark { flex: none; width: 72px; margin-top: 16px; }
 
-  .callouts { display: flex; gap: 12px; }
+  .columns { display: flex; gap: 12px; }
   .callout { flex: 1; padding: 12px 16px; border-radius: 16px; }
   .callout h2 { margin-bottom: 2px; }
 
@@ -64,7 +72,6 @@ export const REPORT_STYLESHEET = `
   .block { min-width: 1px; height: 20px; margin: 0 1.5px; border-radius: 10px; }
 
   table { width: 100%; border-collapse: collapse; }
-  thead { display: table-header-group; }
   thead th, tbody { border-bottom: 1px solid ${colors.border}; }
   th, td { padding: 7px 8px; text-align: left; }
   thead th, td { white-space: nowrap; }
@@ -87,7 +94,7 @@ export const REPORT_STYLESHEET = `
   .section-title { font-size: 18px; }
   h3 { font-size: inherit; }
   article { margin-top: 4px; }
-  article + article { margin-top: 10px; padding-top: 10px; border-top: 1px solid ${colors.border}; }
+  section > article { margin-top: 10px; padding-top: 10px; border-top: 1px solid ${colors.border}; }
   article p { margin-top: 3px; }
   li { display: flex; align-items: baseline; gap: 8px; margin-top: 5px; }
   .checkpoint-id {
@@ -104,5 +111,5 @@ export const REPORT_STYLESHEET = `
     color: ${colors.textSecondary};
     font-size: 10.5px;
   }
-  table + footer { padding-top: 0; border-top: none; }
+  table + .closing > footer:first-child { padding-top: 0; border-top: none; }
 `;

@@ -42,7 +42,7 @@ export function ReportPreviewScreen({ route }: RouteProps<'ReportPreview'>): Rea
               }
             />
           </ListGroup>
-          <Hint icon={ShieldCheck} text={t('report.preview.privacyHint')} isCentered />
+          <Hint icon={ShieldCheck} text={t('report.preview.privacyHint')} />
         </Stack>
         <ReportPage report={report} />
       </ScreenScrollView>

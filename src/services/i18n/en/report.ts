@@ -3,7 +3,8 @@ export const report = {
     title: 'Report preview',
     includeNotes: 'Include my notes',
     includeLearnersAffected: 'Include learners affected',
-    privacyHint: 'Both start off: they can name a child.',
+    privacyHint:
+      'Both start off: they can name a child. Check the rest for names before you share.',
     share: 'Share',
     save: 'Save to Files',
     saved: 'Report saved',
