@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { captureScreen, OTHER_VIEWPORTS } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
-import { getButton, openPreview, setFailure } from '../support/preview';
+import { getButton, openLesson, openPreview, setFailure } from '../support/preview';
 
 async function scrollToHeading(page: Page, name: string) {
   await page
@@ -26,6 +26,19 @@ test('insights', async ({ page }) => {
   await selectOption(page, 'Plans');
   await scrollToHeading(page, 'Checkpoints mapped most');
   await captureScreen(page, 'insights/checkpoints', OTHER_VIEWPORTS);
+});
+
+test('insights, with too few rated and timed lessons', async ({ page }) => {
+  await openPreview(page, { samples: 'extreme' });
+  await openLesson(page, 'Comparing primary');
+  await getButton(page, 'Mark as taught').click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Mark as taught' }).click();
+  await expect(page.getByText('How engaged were they?')).toBeVisible();
+  await getButton(page, 'Back').click();
+
+  await getButton(page, 'Insights').click();
+  await expect(page.getByText(/you have timed 2/)).toBeVisible();
+  await captureScreen(page, 'insights/too-few-rated');
 });
 
 test('insights, too few lessons and a failed read', async ({ page }) => {

@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CheckpointLabel } from '@/components/CheckpointLabel';
 import { PRINCIPLE_COLORS } from '@/components/principleColors';
-import { Hint, Row, SegmentedControl, Stack, Text, useTheme } from '@/design-system';
+import { Hint, SegmentedControl, Stack, Text, useTheme } from '@/design-system';
 import { CHECKPOINT_SOURCES, type CheckpointSource, type Insights } from '@/domain/insights';
 import { Bar } from './Bar';
 import { ChartCard } from './ChartCard';
@@ -44,18 +44,16 @@ export function CheckpointRankingCard({ rankings }: CheckpointRankingCardProps):
             accessible
             role="img"
             aria-label={`${checkpoint.id} ${checkpoint.title}, ${countText}`}
-            gap="sm"
+            gap="xs"
           >
-            <Row gap="sm" align="flex-start">
-              <Stack grow>
-                <CheckpointLabel checkpoint={checkpoint} />
-              </Stack>
-              <Text variant="label">{countText}</Text>
-            </Row>
+            <CheckpointLabel checkpoint={checkpoint} />
             <Bar
               fraction={count / highestCount}
               color={colors[PRINCIPLE_COLORS[checkpoint.principle]]}
             />
+            <Text variant="label" color="textSecondary">
+              {countText}
+            </Text>
           </Stack>
         );
       })}

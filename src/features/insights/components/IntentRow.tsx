@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { IntentTile } from '@/components/IntentTile';
 import { Row, Stack, Text } from '@/design-system';
 import type { Intent } from '@/domain/lesson';
@@ -25,7 +26,7 @@ export function IntentRow({ intent, value, segmentCount, children }: IntentRowPr
       <Stack grow gap="xs">
         <Row gap="sm" justify="space-between">
           <Text variant="label">{label}</Text>
-          <Text variant="label" align="right">
+          <Text variant="label" style={styles.value}>
             {value}
           </Text>
         </Row>
@@ -37,3 +38,7 @@ export function IntentRow({ intent, value, segmentCount, children }: IntentRowPr
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  value: { flexShrink: 0 },
+});

@@ -41,16 +41,16 @@ export function RatingRow({ segment }: RatingRowProps): ReactElement {
         style={styles.control}
       >
         <IntentTile intent={intent} size={30} />
-        <Text weight="heavy" numberOfLines={2} style={styles.title}>
-          {title}
-        </Text>
-        <Row gap="xs" style={styles.status}>
-          {note !== '' && <Icon icon={StickyNote} size={15} color="textSecondary" />}
-          <Text variant="caption" color="textSecondary" align="right">
-            {status}
-          </Text>
-          <Icon icon={ChevronRight} size={18} color="textSecondary" />
+        <Row grow justify="space-between" wrap style={styles.heading}>
+          <Text weight="heavy">{title}</Text>
+          <Row gap="xs" style={styles.status}>
+            {note !== '' && <Icon icon={StickyNote} size={15} color="textSecondary" />}
+            <Text variant="caption" color="textSecondary">
+              {status}
+            </Text>
+          </Row>
         </Row>
+        <Icon icon={ChevronRight} size={18} color="textSecondary" />
       </Pressable>
       <Stack gap="xs">
         <RatingScale
@@ -68,7 +68,7 @@ export function RatingRow({ segment }: RatingRowProps): ReactElement {
             style={styles.control}
           >
             <SelectionMark isSelected={isSkipped} />
-            <Text variant="label" style={styles.title}>
+            <Text variant="label" style={styles.skipLabel}>
               {t('common.notTaught')}
             </Text>
             <Hint text={t('reflection.ratings.unreached')} />
@@ -88,6 +88,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
   },
-  title: { flex: 1 },
-  status: { maxWidth: '48%' },
+  heading: { columnGap: spacing.sm },
+  status: { flexShrink: 1 },
+  skipLabel: { flex: 1 },
 });
