@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { IntentTile } from '@/components/IntentTile';
+import { SegmentTitleRow } from '@/components/SegmentTitleRow';
 import { Card, Row, Stack, Text } from '@/design-system';
 import type { SegmentContent } from '@/domain/lesson';
-import { formatMinutes } from '@/services/i18n/formatters';
 
 interface DraftSegmentCardProps {
   segment: SegmentContent;
@@ -17,14 +17,11 @@ export function DraftSegmentCard({ segment, children }: DraftSegmentCardProps): 
       <Row gap="md" align="flex-start">
         <IntentTile intent={segment.intent} />
         <Stack gap="xs" grow>
-          <Row gap="sm" align="flex-start" justify="space-between">
+          <SegmentTitleRow plannedMinutes={segment.plannedMinutes}>
             <Text variant="item" role="heading">
               {segment.title}
             </Text>
-            <Text variant="item" style={styles.minutes}>
-              {formatMinutes(segment.plannedMinutes)}
-            </Text>
-          </Row>
+          </SegmentTitleRow>
           {segment.activity !== '' && (
             <Text variant="caption" color="textSecondary">
               {segment.activity}
@@ -39,5 +36,4 @@ export function DraftSegmentCard({ segment, children }: DraftSegmentCardProps): 
 
 const styles = StyleSheet.create({
   card: { padding: 14 },
-  minutes: { flexShrink: 0 },
 });

@@ -3,6 +3,7 @@ import CornerDownRight from 'lucide-react-native/icons/corner-down-right';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { SegmentTitleRow } from '@/components/SegmentTitleRow';
 import { SelectionMark } from '@/components/SelectionMark';
 import { Card, Hint, Icon, Pressable, Row, spacing, Stack, Text, useTheme } from '@/design-system';
 import type { ParsedSegment } from '@/domain/plan-import';
@@ -50,14 +51,11 @@ export const ParsedSegmentCard = memo(function ParsedSegmentCard({
         <Row gap="md" align="flex-start">
           <SelectionMark isSelected={isSelected} />
           <Stack grow gap="xs" style={styles.content}>
-            <Row gap="sm" align="flex-start" justify="space-between">
+            <SegmentTitleRow plannedMinutes={plannedMinutes} minutesColor={textColor}>
               <Text variant="item" color={textColor}>
                 {title}
               </Text>
-              <Text variant="item" color={textColor} style={styles.minutes}>
-                {formatMinutes(plannedMinutes)}
-              </Text>
-            </Row>
+            </SegmentTitleRow>
             {activity !== '' && (
               <Text variant="caption" color="textSecondary" numberOfLines={MAX_ACTIVITY_LINE_COUNT}>
                 {activity}
@@ -82,6 +80,5 @@ export const ParsedSegmentCard = memo(function ParsedSegmentCard({
 const styles = StyleSheet.create({
   card: { borderWidth: 1.5 },
   content: { paddingTop: 1 },
-  minutes: { flexShrink: 0 },
   notice: { marginTop: spacing.xs, padding: spacing.sm, borderRadius: spacing.md },
 });

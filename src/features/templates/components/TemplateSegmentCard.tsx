@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { CheckpointLabel } from '@/components/CheckpointLabel';
 import { IntentTile } from '@/components/IntentTile';
+import { SegmentTitleRow } from '@/components/SegmentTitleRow';
 import { Card, Hint, radii, Row, spacing, Stack, Text } from '@/design-system';
 import type { SegmentContent } from '@/domain/lesson';
 import { getCheckpoints } from '@/domain/udl';
-import { formatMinutes } from '@/services/i18n/formatters';
 
 interface TemplateSegmentCardProps {
   segment: SegmentContent;
@@ -21,14 +21,13 @@ export function TemplateSegmentCard({ segment }: TemplateSegmentCardProps): Reac
       <Row gap="md">
         <IntentTile intent={intent} />
         <Stack grow>
-          <Text variant="item">{title}</Text>
+          <SegmentTitleRow plannedMinutes={plannedMinutes}>
+            <Text variant="item">{title}</Text>
+          </SegmentTitleRow>
           <Text variant="caption" color="textSecondary">
             {t(`common.intent.${intent ?? 'none'}`)}
           </Text>
         </Stack>
-        <Text variant="item" style={styles.minutes}>
-          {formatMinutes(plannedMinutes)}
-        </Text>
       </Row>
       <Text>{activity}</Text>
       {materials.length > 0 && (
@@ -53,6 +52,5 @@ export function TemplateSegmentCard({ segment }: TemplateSegmentCardProps): Reac
 }
 
 const styles = StyleSheet.create({
-  minutes: { flexShrink: 0 },
   notes: { padding: spacing.md, borderRadius: radii.input },
 });

@@ -1,15 +1,19 @@
 import ListEnd from 'lucide-react-native/icons/list-end';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { GanttStrip } from '@/components/GanttStrip';
 import {
   Button,
+  Card,
   ErrorNotice,
   Hint,
   PageTitle,
+  radii,
   Screen,
   ScreenFooter,
   ScreenScrollView,
+  spacing,
   Stack,
   Text,
   TopBar,
@@ -51,6 +55,11 @@ export function TemplatePreviewScreen({ route }: RouteProps<'TemplatePreview'>):
           <PageTitle overline={overline} title={t(`templates.lessons.${template.id}.name`)} />
           <Text color="textSecondary">{t(`templates.lessons.${template.id}.description`)}</Text>
         </Stack>
+        {!exceedsSegmentLimit && storedSegmentCount > 0 && (
+          <Card background="primaryContainer" style={styles.notice}>
+            <Hint icon={ListEnd} text={t('templates.appendHint', { count: storedSegmentCount })} />
+          </Card>
+        )}
         <GanttStrip segments={segments} height={44} />
         <Stack gap="md">
           {segments.map((segment) => (
@@ -63,15 +72,12 @@ export function TemplatePreviewScreen({ route }: RouteProps<'TemplatePreview'>):
         {exceedsSegmentLimit && (
           <ErrorNotice message={t('templates.planFull', { max: MAX_SEGMENT_COUNT })} />
         )}
-        {!exceedsSegmentLimit && storedSegmentCount > 0 && (
-          <Hint
-            icon={ListEnd}
-            text={t('templates.appendHint', { count: storedSegmentCount })}
-            isCentered
-          />
-        )}
         <Button label={t('templates.use')} disabled={exceedsSegmentLimit} onPress={handleUse} />
       </ScreenFooter>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  notice: { padding: spacing.md, borderRadius: radii.input },
+});
