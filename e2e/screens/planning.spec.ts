@@ -32,12 +32,16 @@ test('the segment editor', async ({ page }) => {
   await captureScreen(page, 'planning/segment-delete');
 });
 
-test('a plan of 30 segments, and a move that cannot be saved', async ({ page }) => {
+test('a plan of 30 segments', async ({ page }) => {
   await openPreview(page, { samples: 'extreme' });
   await openLesson(page, 'Thirty stations');
   await page.getByTestId('drag-handle-10').scrollIntoViewIfNeeded();
   await captureScreen(page, 'planning/plan-extreme', OTHER_VIEWPORTS);
+});
 
+test('a move that cannot be saved', async ({ page }) => {
+  await openPreview(page, { samples: 'extreme' });
+  await openLesson(page, 'Thirty stations');
   await setFailure(page, 'writes');
   await dragVertically(page.getByTestId('drag-handle-10'), -90);
   await expect(page.getByText("Couldn't save the new order.")).toBeVisible();
