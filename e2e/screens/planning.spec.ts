@@ -43,7 +43,7 @@ test('a move that cannot be saved', async ({ page }) => {
   await openPreview(page, { samples: 'extreme' });
   await openLesson(page, 'Thirty stations');
   await setFailure(page, 'writes');
-  await dragVertically(page.getByTestId('drag-handle-10'), -90);
+  await dragVertically(page.getByTestId('drag-handle-2'), -90);
   await expect(page.getByText("Couldn't save the new order.")).toBeVisible();
   await captureScreen(page, 'planning/move-failed');
 });

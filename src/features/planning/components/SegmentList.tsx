@@ -38,6 +38,12 @@ interface DragState {
 /** More than the height of the section control, which would otherwise cover a dragged row. */
 const AUTOSCROLL_THRESHOLD = 64;
 
+/**
+ * draggable-flatlist can scroll one step when a drag begins in a scrolled list. A step under half
+ * a row's height cannot change the order.
+ */
+const AUTOSCROLL_STEP = 32;
+
 /** The list's pan gesture waits for this movement, which leaves the back swipe to the navigator. */
 const ACTIVATION_DISTANCE = 12;
 
@@ -106,6 +112,7 @@ export function SegmentList({
         initialNumToRender={MAX_SEGMENT_COUNT}
         activationDistance={ACTIVATION_DISTANCE}
         autoscrollThreshold={AUTOSCROLL_THRESHOLD}
+        autoscrollSpeed={AUTOSCROLL_STEP}
         keyboardShouldPersistTaps="handled"
         containerStyle={styles.list}
         style={styles.list}
