@@ -27,6 +27,8 @@ test('the search field scrolls with the lessons, and New lesson stays in view', 
 test('a row stays under the finger when it is held again after scrolling', async ({ page }) => {
   await openPreview(page, { samples: 'typical' });
   await openLesson(page, 'Particles and diffusion');
+  // This card loads after the plan, and moves its rows down.
+  await expect(page.getByText('Your next step for 7B')).toBeVisible();
   const handle = page.getByTestId('drag-handle-2');
   const row = handle.locator('..');
   await dragVertically(handle, 0);
@@ -40,6 +42,18 @@ test('a row stays under the finger when it is held again after scrolling', async
   await expect(row).not.toHaveCSS('box-shadow', 'none');
 
   expect(await row.boundingBox()).toEqual(expectedBox);
+});
+
+test('holding a handle far from the previous drag keeps the order', async ({ page }) => {
+  await openPreview(page, { samples: 'extreme' });
+  await openLesson(page, 'Thirty stations');
+  await dragVertically(page.getByTestId('drag-handle-1'), 0);
+  const row = getButton(page, /^Station 11, 3 min, Spark interest/).locator('..');
+
+  await dragVertically(page.getByTestId('drag-handle-10'), 0);
+
+  await expect(row).toHaveCSS('box-shadow', 'none');
+  await expect(row).toContainText('23–26');
 });
 
 test('the section control stays in view and follows the scroll position', async ({ page }) => {
