@@ -1,6 +1,6 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import type { LessonDocument } from '@/domain/lesson';
-import { getLessonDocument } from '@/services/database/queries/findLessonDocument';
+import { getLessonDocument } from '@/services/database/queries/getLessonDocument';
 import { useServices } from '@/services/ServicesContext';
 import { queryKeys } from './queryKeys';
 

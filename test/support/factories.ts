@@ -1,6 +1,6 @@
 import { createSegmentContent, type LessonDetails, type SegmentContent } from '@/domain/lesson';
 import type { Database } from '@/services/database/Database';
-import { getLessonDocument } from '@/services/database/queries/findLessonDocument';
+import { getLessonDocument } from '@/services/database/queries/getLessonDocument';
 import { type LessonFixture, storeLessonFixture } from '../../dev/samples/storeLessonFixture';
 import { TEST_TODAY } from './testClock';
 

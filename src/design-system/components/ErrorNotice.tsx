@@ -1,7 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Icon, Pressable, Row, Text } from '../primitives';
 import { useTheme } from '../theme';
 import { radii, sizes, spacing } from '../tokens';
@@ -13,15 +13,29 @@ interface ErrorNoticeProps {
   onRetry?: () => void;
 }
 
+/** Try again wraps below the message when it would leave less than this, at 100% text. */
+const MIN_MESSAGE_WIDTH = 100;
+
 /** An inline message about a failed action. */
 export function ErrorNotice({ message, onRetry }: ErrorNoticeProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
   useAnnouncement(message);
   return (
-    <Row gap="sm" style={[styles.notice, { backgroundColor: colors.dangerContainer }]}>
+    <Row
+      wrap
+      justify="flex-end"
+      style={[styles.notice, { backgroundColor: colors.dangerContainer }]}
+    >
       <Icon icon={CircleAlert} color="dangerText" />
-      <Text role="alert" variant="caption" weight="bold" color="dangerText" style={styles.message}>
+      <Text
+        role="alert"
+        variant="caption"
+        weight="bold"
+        color="dangerText"
+        style={[styles.message, { flexBasis: MIN_MESSAGE_WIDTH * fontScale }]}
+      >
         {message}
       </Text>
       {onRetry && (
@@ -36,8 +50,8 @@ export function ErrorNotice({ message, onRetry }: ErrorNoticeProps): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  notice: { paddingHorizontal: spacing.md, borderRadius: radii.input },
-  message: { flex: 1, paddingVertical: spacing.md },
+  notice: { columnGap: spacing.sm, paddingHorizontal: spacing.md, borderRadius: radii.input },
+  message: { flexGrow: 1, paddingVertical: spacing.md },
   retryButton: { minHeight: sizes.touchTarget, justifyContent: 'center' },
   retryLabel: { textDecorationLine: 'underline' },
 });

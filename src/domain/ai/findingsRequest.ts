@@ -103,6 +103,8 @@ export function createFindingsRequest(
     'A barrier is something in the design of the segment that keeps some students from learning. It is never a fault in the students.',
     'Instructional illusion means activity that looks productive but shows weak evidence of learning, for example a high time share with low engagement, or high engagement with no evidence of learning.',
     'Give one finding only if the data supports it. Do not repeat a known barrier. Otherwise reply {"findings":[]}',
+    // The data includes the teacher's notes, and a kept finding is printed in the report.
+    'Never name a student.',
     'type: "barrier" or "illusion".',
     'explanation: in English, at most 30 words. State one fact from the data, then ask the teacher a question about it. Use only numbers that are in the data.',
     `suggestions: 1 or ${MAX_SUGGESTION_COUNT} of these checkpoints, each with a strategy for this segment in at most 20 words.`,

@@ -8,7 +8,7 @@ import {
 } from '@/domain/lesson';
 import { createId } from '../createId';
 import type { Database } from '../Database';
-import { getLessonDocument } from '../queries/findLessonDocument';
+import { getLessonDocument } from '../queries/getLessonDocument';
 import { deleteLessonRow, saveLessons } from '../repositories/lessonRepository';
 import type { SqlExecutor } from '../SqlConnection';
 import { updatePlan } from './updatePlan';

@@ -8,7 +8,7 @@ import {
 } from '@/domain/reflection';
 import { createId } from '../createId';
 import type { Database } from '../Database';
-import { getLessonDocument } from '../queries/findLessonDocument';
+import { getLessonDocument } from '../queries/getLessonDocument';
 import { findRating, ratingTable } from '../repositories/ratingRepository';
 import { runLessonTransaction } from './runLessonTransaction';
 

@@ -1,6 +1,6 @@
 import { getLessonStatus } from '@/domain/lesson';
 import type { Database } from '../Database';
-import { getLessonDocument } from '../queries/findLessonDocument';
+import { getLessonDocument } from '../queries/getLessonDocument';
 import { updateLessonStatus } from '../repositories/lessonRepository';
 import type { SqlExecutor } from '../SqlConnection';
 

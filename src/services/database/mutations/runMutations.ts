@@ -8,7 +8,7 @@ import {
 } from '@/domain/run';
 import { createId } from '../createId';
 import type { Database } from '../Database';
-import { getLessonDocument } from '../queries/findLessonDocument';
+import { getLessonDocument } from '../queries/getLessonDocument';
 import { clearSkippedFlags } from '../repositories/ratingRepository';
 import { deleteEndedRun, findUnfinishedRun, runTable } from '../repositories/runRepository';
 import { listSegments } from '../repositories/segmentRepository';

@@ -1,7 +1,7 @@
 import type { DraftInputs } from '@/domain/ai/draftForm';
 import { lessonSchema } from '@/domain/lesson';
 import type { Database } from '../Database';
-import { getLessonDocument } from '../queries/findLessonDocument';
+import { getLessonDocument } from '../queries/getLessonDocument';
 import { saveLessons } from '../repositories/lessonRepository';
 import { createLesson } from './lessonMutations';
 import { runLessonTransaction } from './runLessonTransaction';

@@ -7,12 +7,13 @@ import { listSegments } from '../repositories/segmentRepository';
 import { listTimings } from '../repositories/timingRepository';
 import type { SqlExecutor } from '../SqlConnection';
 
-async function findLessonDocument(
+/** Rejects if the lesson does not exist. */
+export async function getLessonDocument(
   sql: SqlExecutor,
   lessonId: string,
-): Promise<LessonDocument | null> {
+): Promise<LessonDocument> {
   const lesson = await findLesson(sql, lessonId);
-  if (!lesson) return null;
+  if (!lesson) throw new Error(`No lesson has lessonId ${lessonId}`);
   const run = await findEndedRun(sql, lessonId);
   return {
     lesson,
@@ -22,14 +23,4 @@ async function findLessonDocument(
     ratings: await listRatings(sql, lessonId),
     barriers: await listBarriers(sql, lessonId),
   };
-}
-
-/** Like `findLessonDocument`, and rejects if the lesson does not exist. */
-export async function getLessonDocument(
-  sql: SqlExecutor,
-  lessonId: string,
-): Promise<LessonDocument> {
-  const document = await findLessonDocument(sql, lessonId);
-  if (!document) throw new Error(`No lesson has lessonId ${lessonId}`);
-  return document;
 }
