@@ -9,7 +9,7 @@ import { useServices } from '@/services/ServicesContext';
 import { queryKeys } from './queryKeys';
 
 /** Resolves when the mounted queries that a write to `lessonId` affects have been read again. */
-export async function invalidateLesson(queryClient: QueryClient, lessonId: string): Promise<void> {
+async function invalidateLesson(queryClient: QueryClient, lessonId: string): Promise<void> {
   await Promise.all([
     queryClient.invalidateQueries({ queryKey: queryKeys.lesson(lessonId) }),
     queryClient.invalidateQueries({ queryKey: queryKeys.allLessons }),

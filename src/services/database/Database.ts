@@ -4,6 +4,9 @@ import type { SqlConnection, SqlExecutor } from './SqlConnection';
 
 type SqlTask<Result> = (sql: SqlExecutor) => Promise<Result>;
 
+/** A large restore inserts random ids into every index, which thrashes the default of 2 MB. */
+const MAX_PAGE_CACHE_KIB = 32 * 1024;
+
 /**
  * One SQLite connection behind one mutex, so that no statement joins another caller's transaction.
  * The mutex is not re-entrant: a task must use its `sql` argument and never call `Database` again.
@@ -19,7 +22,9 @@ export class Database {
     await this.mutex.runExclusive(async () => {
       this.connection ??= await this.openConnection();
       // SQLite ignores `foreign_keys` inside a transaction.
-      await this.connection.execAsync('PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON;');
+      await this.connection.execAsync(
+        `PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON; PRAGMA cache_size = -${MAX_PAGE_CACHE_KIB};`,
+      );
     });
     await this.runTransaction(applyMigrations);
   }
