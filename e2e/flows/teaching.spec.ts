@@ -14,15 +14,22 @@ test('ending a lesson that was started from the list opens Reflect', async ({ pa
 });
 
 test('a transition plays the bundled chime', async ({ page }) => {
+  const playedUrls: string[] = [];
+  await page.exposeFunction('recordPlayback', (url: string) => playedUrls.push(url));
+  await page.addInitScript(() => {
+    const { play } = HTMLMediaElement.prototype;
+    HTMLMediaElement.prototype.play = function () {
+      return play.call(this).then(() => window.recordPlayback(this.src));
+    };
+  });
   await openPreview(page, { samples: 'typical' });
   await getButton(page, 'Start lesson').click();
   await expect(getButton(page, 'Pause')).toBeVisible();
-  const soundResponse = page.waitForResponse(/bell.*\.wav/);
 
   await page.clock.fastForward('05:00');
 
-  expect((await soundResponse).ok()).toBe(true);
   await expect(page.getByRole('heading', { name: 'How particles move' })).toBeVisible();
+  await expect.poll(() => playedUrls).toEqual([expect.stringMatching(/bell.*\.wav/)]);
 });
 
 test('a long activity leaves NEXT on the projection', async ({ page }) => {
