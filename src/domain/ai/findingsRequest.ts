@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { uniqueBy } from '../collections';
 import type { LessonDocument, SegmentOutcome } from '../lesson';
+import { isLowRating } from '../reflection';
 import { normalizeDigits } from '../text';
 import { type Checkpoint, findCheckpoint, getCheckpoints } from '../udl';
 import { FINDING_TYPES } from './analysis';
@@ -20,7 +21,6 @@ import { getEvidenceFields } from './segmentEvidence';
 
 const MAX_FINDING_TEXT_LENGTH = 600;
 const MAX_SUGGESTION_COUNT = 2;
-const MAX_LOW_RATING = 2;
 const LOW_ENGAGEMENT_CHECKPOINT_IDS = ['7.2', '8.2'];
 const WEAK_EVIDENCE_CHECKPOINT_IDS = ['6.4', '8.5'];
 
@@ -46,7 +46,7 @@ const findingsSchema = z.array(
 );
 
 function getCandidateCheckpoints({ segment, rating }: SegmentOutcome): Checkpoint[] {
-  const isEngagementLow = (rating?.rating ?? Infinity) <= MAX_LOW_RATING;
+  const isEngagementLow = isLowRating(rating?.rating ?? null);
   return getCheckpoints([
     ...getIntentGuidance(segment.intent).checkpointIds,
     ...(isEngagementLow ? LOW_ENGAGEMENT_CHECKPOINT_IDS : []),

@@ -4,6 +4,7 @@ import { getTotalPlannedMinutes } from '../lesson/planMinutes';
 import type { Intent } from '../lesson/segment';
 import { roundToMinutes, SECONDS_PER_MINUTE } from '../time';
 import { type CheckedSegment, getCheckedSegments, getDurationSeconds } from './checkedSegment';
+import { isLowRating } from './rating';
 
 export type QuickCheck = { segments: CheckedSegment[]; checkpointIds: string[] } & (
   | { kind: 'lowEngagement'; lowRatedSeconds: number; taughtSeconds: number; percent: number }
@@ -17,7 +18,6 @@ export type QuickCheck = { segments: CheckedSegment[]; checkpointIds: string[] }
 type QuickCheckRule = (segments: CheckedSegment[]) => QuickCheck | null;
 
 // These thresholds are Lesson Arc's own heuristics.
-const MAX_LOW_RATING = 2;
 const MIN_HIGH_RATING = 4;
 const MIN_LOW_ENGAGEMENT_FRACTION = 0.25;
 const MAX_EXPLANATION_MINUTES = 15;
@@ -33,9 +33,7 @@ const FOLLOW_UP_INTENTS: readonly Intent[] = [
 
 function checkLowEngagement(segments: CheckedSegment[]): QuickCheck | null {
   const timedSegments = segments.filter(({ actualSeconds }) => actualSeconds);
-  const lowRatedSegments = timedSegments.filter(
-    ({ rating }) => rating !== null && rating <= MAX_LOW_RATING,
-  );
+  const lowRatedSegments = timedSegments.filter(({ rating }) => isLowRating(rating));
   const taughtSeconds = sumBy(timedSegments, getDurationSeconds);
   const lowRatedSeconds = sumBy(lowRatedSegments, getDurationSeconds);
   if (taughtSeconds === 0 || lowRatedSeconds < taughtSeconds * MIN_LOW_ENGAGEMENT_FRACTION) {

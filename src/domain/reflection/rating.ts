@@ -4,6 +4,13 @@ import { idSchema, paragraphSchema } from '../fieldSchemas';
 export const RATING_VALUES = [1, 2, 3, 4, 5] as const;
 export type RatingValue = (typeof RATING_VALUES)[number];
 
+const MAX_LOW_RATING = 2;
+
+/** The quick checks and the AI analysis share this definition of low engagement. */
+export function isLowRating(rating: RatingValue | null): boolean {
+  return rating !== null && rating <= MAX_LOW_RATING;
+}
+
 export const LEARNING_EVIDENCE_LEVELS = ['majority', 'minority', 'unchecked'] as const;
 export type LearningEvidence = (typeof LEARNING_EVIDENCE_LEVELS)[number];
 

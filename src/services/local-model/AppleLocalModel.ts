@@ -7,7 +7,7 @@ export type AppleNativeModule = Pick<typeof AppleFoundationModels, 'isAvailable'
 
 /** Without `topK` the native module samples greedily, so a repeated prompt repeats its response. */
 const SAMPLING_OPTIONS = { topK: 40, temperature: 0.7 };
-/** Stops a runaway response before it overflows the context, and allows for a verbose one. */
+/** Stops a non-terminating response before it overflows the context, and allows for a verbose one. */
 const MAX_GENERATED_TOKENS = 2 * MAX_RESPONSE_TOKENS;
 
 function isUnavailableRejection(error: unknown): boolean {

@@ -2,16 +2,19 @@ import {
   type Lesson,
   type LessonDetails,
   lessonDetailsSchema,
-  lessonSchema,
-  type ReflectionSummary,
   type SegmentContent,
 } from '@/domain/lesson';
 import { createId } from '../createId';
 import type { Database } from '../Database';
 import { getLessonDocument } from '../queries/getLessonDocument';
-import { deleteLessonRow, saveLessons } from '../repositories/lessonRepository';
+import {
+  deleteLessonRow,
+  type LessonChanges,
+  saveLessons,
+  updateLessonFields,
+} from '../repositories/lessonRepository';
 import type { SqlExecutor } from '../SqlConnection';
-import { updatePlan } from './updatePlan';
+import { insertSegments } from './updatePlan';
 
 async function insertLesson(
   sql: SqlExecutor,
@@ -29,9 +32,7 @@ async function insertLesson(
     updatedAt: nowMs,
   };
   await saveLessons(sql, [lesson]);
-  await updatePlan(sql, lesson.id, () =>
-    segments.map((segment) => ({ ...segment, id: createId() })),
-  );
+  await insertSegments(sql, lesson.id, { segments, mode: 'append' });
   return lesson.id;
 }
 
@@ -56,12 +57,9 @@ export function copyLesson(
 
 export function updateLesson(
   database: Database,
-  { lessonId, changes }: { lessonId: string; changes: Partial<LessonDetails & ReflectionSummary> },
+  { lessonId, changes }: { lessonId: string; changes: LessonChanges },
 ): Promise<void> {
-  return database.runTransaction(async (sql) => {
-    const { lesson } = await getLessonDocument(sql, lessonId);
-    await saveLessons(sql, [lessonSchema.parse({ ...lesson, ...changes, updatedAt: Date.now() })]);
-  });
+  return database.runTransaction((sql) => updateLessonFields(sql, lessonId, changes));
 }
 
 export function deleteLesson(

@@ -1,15 +1,12 @@
 import {
   applyRatingChanges,
   canSkipSegment,
-  EMPTY_RATING_CONTENT,
   getSegmentCoverage,
   type RatingContent,
-  ratingContentSchema,
 } from '@/domain/reflection';
-import { createId } from '../createId';
 import type { Database } from '../Database';
 import { getLessonDocument } from '../queries/getLessonDocument';
-import { findRating, ratingTable } from '../repositories/ratingRepository';
+import { updateRating } from '../repositories/ratingRepository';
 import { runLessonTransaction } from './runLessonTransaction';
 
 export interface SaveRatingInput {
@@ -31,11 +28,8 @@ export function saveRating(
         throw new Error(`isSkipped cannot be set: segmentId ${segmentId} has coverage ${coverage}`);
       }
     }
-    const storedRating = await findRating(sql, segmentId);
-    const content = applyRatingChanges(storedRating ?? EMPTY_RATING_CONTENT, changes);
-    const id = storedRating?.id ?? createId();
-    await ratingTable.upsert(sql, [
-      { ...ratingContentSchema.parse(content), id, lessonId, segmentId },
-    ]);
+    await updateRating(sql, { lessonId, segmentId }, (content) =>
+      applyRatingChanges(content, changes),
+    );
   });
 }

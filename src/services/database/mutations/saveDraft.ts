@@ -1,8 +1,6 @@
 import type { DraftInputs } from '@/domain/ai/draftForm';
-import { lessonSchema } from '@/domain/lesson';
 import type { Database } from '../Database';
-import { getLessonDocument } from '../queries/getLessonDocument';
-import { saveLessons } from '../repositories/lessonRepository';
+import { updateLessonFields } from '../repositories/lessonRepository';
 import { createLesson } from './lessonMutations';
 import { runLessonTransaction } from './runLessonTransaction';
 import type { SavePlanInput } from './savePlan';
@@ -22,8 +20,7 @@ export async function saveDraft(
   }
   const { lessonId } = destination;
   await runLessonTransaction(database, lessonId, async (sql) => {
-    const { lesson } = await getLessonDocument(sql, lessonId);
-    await saveLessons(sql, [lessonSchema.parse({ ...lesson, ...changes })]);
+    await updateLessonFields(sql, lessonId, changes);
     await insertSegments(sql, lessonId, { segments, mode });
   });
   return lessonId;

@@ -1,6 +1,6 @@
 import type { LessonDocument } from '@/domain/lesson';
 import { listBarriers } from '../repositories/barrierRepository';
-import { findLesson } from '../repositories/lessonRepository';
+import { getLesson } from '../repositories/lessonRepository';
 import { listRatings } from '../repositories/ratingRepository';
 import { findEndedRun } from '../repositories/runRepository';
 import { listSegments } from '../repositories/segmentRepository';
@@ -12,8 +12,7 @@ export async function getLessonDocument(
   sql: SqlExecutor,
   lessonId: string,
 ): Promise<LessonDocument> {
-  const lesson = await findLesson(sql, lessonId);
-  if (!lesson) throw new Error(`No lesson has lessonId ${lessonId}`);
+  const lesson = await getLesson(sql, lessonId);
   const run = await findEndedRun(sql, lessonId);
   return {
     lesson,

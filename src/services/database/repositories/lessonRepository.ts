@@ -1,4 +1,9 @@
-import type { Lesson } from '@/domain/lesson';
+import {
+  type Lesson,
+  type LessonDetails,
+  lessonSchema,
+  type ReflectionSummary,
+} from '@/domain/lesson';
 import { getNameKey, normalizeSearchText } from '@/domain/text';
 import type { SqlExecutor } from '../SqlConnection';
 import { Table } from '../Table';
@@ -38,9 +43,11 @@ const keyedLessonTable = new Table<Lesson & LessonKeys>('lessons', {
   subjectKey: 'plain',
 });
 
-export async function findLesson(sql: SqlExecutor, lessonId: string): Promise<Lesson | null> {
+/** Rejects if the lesson does not exist. */
+export async function getLesson(sql: SqlExecutor, lessonId: string): Promise<Lesson> {
   const [lesson] = await lessonTable.select(sql, 'WHERE id = ?', [lessonId]);
-  return lesson ?? null;
+  if (!lesson) throw new Error(`No lesson has lessonId ${lessonId}`);
+  return lesson;
 }
 
 export function saveLessons(sql: SqlExecutor, lessons: readonly Lesson[]): Promise<void> {
@@ -53,6 +60,17 @@ export function saveLessons(sql: SqlExecutor, lessons: readonly Lesson[]): Promi
       subjectKey: getNameKey(lesson.subject),
     })),
   );
+}
+
+export type LessonChanges = Partial<LessonDetails & ReflectionSummary>;
+
+export async function updateLessonFields(
+  sql: SqlExecutor,
+  lessonId: string,
+  changes: LessonChanges,
+): Promise<void> {
+  const lesson = await getLesson(sql, lessonId);
+  await saveLessons(sql, [lessonSchema.parse({ ...lesson, ...changes, updatedAt: Date.now() })]);
 }
 
 export async function updateLessonStatus(

@@ -1,4 +1,10 @@
-import type { EngagementRating } from '@/domain/reflection';
+import {
+  EMPTY_RATING_CONTENT,
+  type EngagementRating,
+  type RatingContent,
+  ratingContentSchema,
+} from '@/domain/reflection';
+import { createId } from '../createId';
 import type { SqlExecutor } from '../SqlConnection';
 import { Table } from '../Table';
 
@@ -16,12 +22,16 @@ export function listRatings(sql: SqlExecutor, lessonId: string): Promise<Engagem
   return ratingTable.select(sql, 'WHERE lessonId = ?', [lessonId]);
 }
 
-export async function findRating(
+/** Stores the result of `getContent`, which receives empty content if the segment has no rating. */
+export async function updateRating(
   sql: SqlExecutor,
-  segmentId: string,
-): Promise<EngagementRating | null> {
-  const [rating] = await ratingTable.select(sql, 'WHERE segmentId = ?', [segmentId]);
-  return rating ?? null;
+  { lessonId, segmentId }: Pick<EngagementRating, 'lessonId' | 'segmentId'>,
+  getContent: (storedContent: RatingContent) => RatingContent,
+): Promise<void> {
+  const [storedRating] = await ratingTable.select(sql, 'WHERE segmentId = ?', [segmentId]);
+  const content = ratingContentSchema.parse(getContent(storedRating ?? EMPTY_RATING_CONTENT));
+  const id = storedRating?.id ?? createId();
+  await ratingTable.upsert(sql, [{ ...content, id, lessonId, segmentId }]);
 }
 
 export async function clearSkippedFlags(sql: SqlExecutor, lessonId: string): Promise<void> {
